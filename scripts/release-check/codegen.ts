@@ -3,7 +3,7 @@ import path from 'node:path';
 import {runReactNativeScript} from './runReactNativeScript';
 
 /** The generator logs its error last, after one line per library. */
-const REPORTED_LINE_COUNT = 20;
+const REPORTED_LINE_COUNT = 5;
 
 /** Generates both platforms' native interfaces into build/release/codegen. */
 export function checkCodegen(projectDirectory: string): string[] {
