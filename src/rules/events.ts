@@ -58,25 +58,6 @@ function upsertRecord<Item extends MatchRecord>(
     : [...records, record];
 }
 
-/** Replaces the record with the id of `event` at its index, or appends `event`. */
-export function saveEvent(match: Match, event: MatchEvent): Match {
-  if (isPunishment(event)) {
-    const hasWrittenReport =
-      event.hasWrittenReport && event.type === 'disqualification';
-    return {
-      ...match,
-      punishments: upsertRecord(match.punishments, {
-        ...event,
-        hasWrittenReport,
-      }),
-    };
-  }
-  const {type, ...record} = event;
-  return type === 'goal'
-    ? {...match, goals: upsertRecord(match.goals, record)}
-    : {...match, teamTimeouts: upsertRecord(match.teamTimeouts, record)};
-}
-
 /** Returns `records` itself if it lacks `id`, which keeps memoized selectors valid. */
 function removeRecord<Item extends MatchRecord>(
   records: Item[],
@@ -86,8 +67,17 @@ function removeRecord<Item extends MatchRecord>(
   return remainingRecords.length < records.length ? remainingRecords : records;
 }
 
+function hasRecord(records: MatchRecords, id: string): boolean {
+  return [records.goals, records.punishments, records.teamTimeouts].some(
+    collection => collection.some(record => record.id === id),
+  );
+}
+
 /** Deleting a team time-out also cancels its countdown. */
 export function deleteEvent(match: Match, id: string): Match {
+  if (!hasRecord(match, id)) {
+    return match;
+  }
   const {stoppageTimer} = match;
   const ownsTimer =
     stoppageTimer?.type === 'teamTimeout' && stoppageTimer.teamTimeoutId === id;
@@ -98,4 +88,34 @@ export function deleteEvent(match: Match, id: string): Match {
     teamTimeouts: removeRecord(match.teamTimeouts, id),
     stoppageTimer: ownsTimer ? null : stoppageTimer,
   };
+}
+
+function getCollectionKey(event: MatchEvent): keyof MatchRecords {
+  if (isPunishment(event)) {
+    return 'punishments';
+  }
+  return event.type === 'goal' ? 'goals' : 'teamTimeouts';
+}
+
+/**
+ * Replaces the record with the id of `event` at its index, or appends `event`.
+ * `event.period` is limited to the current period, as the stored format requires.
+ */
+export function saveEvent(match: Match, event: MatchEvent): Match {
+  const {id, side, clockMs, recordedAt} = event;
+  const period = Math.min(event.period, match.period);
+  const record = {id, side, period, clockMs, recordedAt};
+  const key = getCollectionKey(event);
+  // An edit of `type` can move the record out of another collection.
+  const target = match[key].some(item => item.id === id)
+    ? match
+    : deleteEvent(match, id);
+  if (!isPunishment(event)) {
+    return {...target, [key]: upsertRecord(target[key], record)};
+  }
+  const {player, type} = event;
+  const hasWrittenReport =
+    event.hasWrittenReport && type === 'disqualification';
+  const punishment = {...record, player, type, hasWrittenReport};
+  return {...target, punishments: upsertRecord(target.punishments, punishment)};
 }

@@ -1,9 +1,16 @@
 import {stopClock} from './clock';
-import {getPeriodCountRange} from './matchFormat';
+import {getPeriodCountRange, isSameFormat} from './matchFormat';
 import {getStartingSide} from './periods';
-import {countBySide, getOtherSide, mapSides} from './sides';
+import {countBySide, mapSides} from './sides';
 import {clampNumber, SECOND_MS} from './time';
-import type {BySide, ColorId, Match, MatchFormat, Side} from './types';
+import {
+  SIDES,
+  type BySide,
+  type ColorId,
+  type Match,
+  type MatchFormat,
+  type Side,
+} from './types';
 
 export const MAX_TEAM_NAME_LENGTH = 20;
 const BALL_MARKER_MS = 10 * SECOND_MS;
@@ -54,12 +61,12 @@ export function finishMatch(match: Match, nowMs: number): Match {
   return {...stopClock(match, nowMs), status: 'finished', stoppageTimer: null};
 }
 
-/** Ignores the `colorId` that the other team has. */
+/** Ignores a `colorId` that either team has. */
 export function setTeamColor(
   match: Match,
   {side, colorId}: {side: Side; colorId: ColorId},
 ): Match {
-  if (match.teams[getOtherSide(side)].colorId === colorId) {
+  if (SIDES.some(teamSide => match.teams[teamSide].colorId === colorId)) {
     return match;
   }
   return {
@@ -87,15 +94,18 @@ export function setMatchDetails(
   {matchFormat, teamNames}: MatchDetails,
 ): Match {
   const {min, max} = getPeriodCountRange(match);
+  const periodCount = clampNumber(matchFormat.periodCount, min, max);
+  const nextFormat = {...matchFormat, periodCount};
+  const names = mapSides(side => teamNames[side].trim());
+  if (
+    isSameFormat(nextFormat, match.matchFormat) &&
+    SIDES.every(side => names[side] === match.teams[side].name)
+  ) {
+    return match;
+  }
   return {
     ...match,
-    matchFormat: {
-      ...matchFormat,
-      periodCount: clampNumber(matchFormat.periodCount, min, max),
-    },
-    teams: mapSides(side => ({
-      ...match.teams[side],
-      name: teamNames[side].trim(),
-    })),
+    matchFormat: nextFormat,
+    teams: mapSides(side => ({...match.teams[side], name: names[side]})),
   };
 }

@@ -38,3 +38,8 @@ export function getPeriodCountRange({
     ? {min: periodCount, max: periodCount}
     : {min: period, max: FORMAT_RANGES.periodCount.max};
 }
+
+export function isSameFormat(first: MatchFormat, second: MatchFormat): boolean {
+  const keys = Object.keys(DEFAULT_MATCH_FORMAT) as (keyof MatchFormat)[];
+  return keys.every(key => first[key] === second[key]);
+}

@@ -119,6 +119,9 @@ export function getCurrentToss(match: Match): StartingTeam {
 }
 
 export function setCurrentToss(match: Match, toss: StartingTeam): Match {
+  if (toss === getCurrentToss(match)) {
+    return match;
+  }
   const overtime = getOvertimePosition(match.matchFormat, match.period);
   if (overtime === null) {
     return {...match, startingTeam: toss};

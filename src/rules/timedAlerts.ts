@@ -78,7 +78,11 @@ export function getDueAlerts(
   if (match.id !== previous.match.id) {
     return [];
   }
-  if (!match.running) {
+  // A stop can arrive after an alert became due and before its tick.
+  const hasClockRun =
+    match.running ||
+    (previous.match.running && previous.match.period === match.period);
+  if (!hasClockRun) {
     return match.stoppageTimer === previous.match.stoppageTimer
       ? getStoppageAlerts(current, previous.nowMs)
       : [];

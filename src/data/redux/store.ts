@@ -18,6 +18,7 @@ import {matchReducer} from './slices/match';
 import {settingsReducer} from './slices/settings';
 import {undoReducer} from './slices/undo';
 import type {AppDispatch, RootState, ThunkDependencies} from './types';
+import {unchangedMatchMiddleware} from './unchangedMatchMiddleware';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
   dispatch: AppDispatch;
@@ -93,7 +94,7 @@ export function createAppStore(services: Services): PersistedStore {
         thunk: {extraArgument},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createFeedbackMiddleware(services)),
+      }).concat(unchangedMatchMiddleware, createFeedbackMiddleware(services)),
   });
 
   const persistedStore = {store, persistor: persistStore(store)};

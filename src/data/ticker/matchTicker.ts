@@ -22,7 +22,8 @@ export interface MatchTicker {
 
 /** The time until the displayed second of the clock or of the countdown changes. */
 function getTickDelayMs({match, nowMs}: MatchSnapshot): number {
-  if (match.running) {
+  // The clock stands still while the device time is before `runningSince`.
+  if (match.runningSince !== null && match.runningSince <= nowMs) {
     return SECOND_MS - (getClockMs(match, nowMs) % SECOND_MS);
   }
   return getStoppageRemainingMs(match, nowMs) % SECOND_MS || SECOND_MS;
