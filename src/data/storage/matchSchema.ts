@@ -26,6 +26,8 @@ const timestampSchema = createIntegerSchema({
   max: MAX_TIMESTAMP,
 });
 const countSchema = createIntegerSchema({min: 0, max: Number.MAX_SAFE_INTEGER});
+/** No maximum: a clock that was loaded at the maximum would run past it. */
+const clockSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const periodSchema = v.pipe(countSchema, v.minValue(1));
 const sideSchema = v.picklist(SIDES);
 const startingTeamSchema = v.picklist(STARTING_TEAMS);
@@ -57,7 +59,7 @@ const recordSchema = v.object({
   id: v.string(),
   side: sideSchema,
   period: periodSchema,
-  clockMs: countSchema,
+  clockMs: clockSchema,
   recordedAt: timestampSchema,
 });
 
@@ -110,8 +112,8 @@ export const matchSchema: v.GenericSchema<Match> = v.pipe(
     overtimeStartingSides: v.array(startingTeamSchema),
     ballShownUntilMs: v.nullable(countSchema),
     period: periodSchema,
-    periodEndClockMs: v.array(countSchema),
-    clockMs: countSchema,
+    periodEndClockMs: v.array(clockSchema),
+    clockMs: clockSchema,
     running: v.boolean(),
     runningSince: v.nullable(timestampSchema),
     stoppageTimer: v.nullable(stoppageTimerSchema),
