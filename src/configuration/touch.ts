@@ -10,9 +10,7 @@ export const TOUCH = {
   /** A second tap within this time and distance belongs to a double tap. */
   doubleTapMs: 350,
   doubleTapDistance: 64,
-  /** Holding the time wheel or a stepper repeats its step. */
-  holdDelayMs: 400,
-  maxHoldDistance: 8,
-  wheelRepeatMs: 400,
+  /** A long press on the time wheel or a stepper repeats its step at this interval. */
+  wheelRepeatMs: 350,
   stepperRepeatMs: 90,
 } as const;

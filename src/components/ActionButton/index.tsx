@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Icon} from 'components/icons';
+import {Sheen} from 'components/Sheen';
+import {Text} from 'components/Text';
+import {Touchable, type TouchableProps} from 'components/Touchable';
+import {buttonColors, colors, type ButtonVariant} from 'theme/colors';
+import {radii, sizes, spacing} from 'theme/metrics';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  variant: ButtonVariant;
+  icon?: Icon;
+  isIconFilled?: boolean;
+  isLarge?: boolean;
+  /** The taller main action at the bottom of a screen or dialog. */
+  isFooter?: boolean;
+}
+
+export function ActionButton({
+  variant,
+  icon: ButtonIcon,
+  isIconFilled = false,
+  isLarge = false,
+  isFooter = false,
+  style,
+  ...touchableProps
+}: Props): ReactElement {
+  const {fill, rim, text} = buttonColors[variant];
+  return (
+    <Touchable
+      {...touchableProps}
+      style={[
+        styles.button,
+        isLarge && styles.largeButton,
+        isFooter && styles.footerButton,
+        {backgroundColor: fill, borderColor: rim},
+        style,
+      ]}>
+      {variant !== 'outline' && variant !== 'card' && <Sheen />}
+      {ButtonIcon && (
+        <View>
+          <ButtonIcon
+            size={sizes.icon}
+            color={text}
+            fill={isIconFilled ? text : colors.transparent}
+          />
+        </View>
+      )}
+      <Text variant={isLarge ? 'title' : 'strong'} color={text} isFitted>
+        {touchableProps.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  footerButton: {minHeight: 60},
+  largeButton: {borderRadius: radii.panel},
+});

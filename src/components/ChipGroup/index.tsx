@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {colors} from 'theme/colors';
+import {sizes, spacing} from 'theme/metrics';
+import {surfaces} from 'theme/surfaces';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  testID: string;
+  disabled?: boolean;
+}
+
+interface Props<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  role?: 'radio' | 'tab';
+  options: readonly ChipOption<Value>[];
+  selectedValue: Value | null;
+  onSelect(value: Value): void;
+}
+
+/** One choice of a few. The chips wrap when their labels need more than a row. */
+export function ChipGroup<Value>({
+  label,
+  role = 'radio',
+  options,
+  selectedValue,
+  onSelect,
+}: Props<Value>): ReactElement {
+  const isTabList = role === 'tab';
+  return (
+    <View
+      role={isTabList ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={styles.group}>
+      {options.map(option => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.testID}
+            testID={option.testID}
+            role={role}
+            label={option.label}
+            aria-selected={isTabList ? isSelected : undefined}
+            aria-checked={isTabList ? undefined : isSelected}
+            disabled={option.disabled}
+            onPress={() => onSelect(option.value)}
+            style={[
+              styles.chip,
+              isTabList && styles.tab,
+              isSelected && styles.selectedChip,
+            ]}>
+            <Text variant="strong" size={15} isFitted>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  chip: {
+    ...surfaces.card,
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm - 2,
+  },
+  tab: {flexBasis: 0},
+  selectedChip: {backgroundColor: colors.accent, borderColor: colors.accentRim},
+});

@@ -1,0 +1,144 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+
+import {ActionButton} from 'components/ActionButton';
+import {MaxFontScaleContext, Text} from 'components/Text';
+import {useTranslation} from 'i18n';
+import {applyOpacity, BACKDROP_OPACITY, colors} from 'theme/colors';
+import {MAX_FONT_SCALE, MOTION_MS, radii, spacing} from 'theme/metrics';
+import {surfaces} from 'theme/surfaces';
+import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+export interface DialogAlternative {
+  label: string;
+  testID: string;
+  onPress(): void;
+}
+
+interface Props {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel?: string;
+  alternatives?: readonly DialogAlternative[];
+  onConfirm(): void;
+  /** Called before `onConfirm` or an alternative, and for Cancel, Back and the backdrop. */
+  onClose(): void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  alternatives = [],
+  onConfirm,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const frame = useSafeAreaFrame();
+  const {contentWidth, contentHeight, paddingBottom} = useScreenMetrics();
+  // react-native-modal treats a duration of 0 as its default.
+  const durationMs = useReducedMotion() ? 1 : MOTION_MS;
+
+  /** The modal stays tappable while it animates out, so a closed dialog must not act. */
+  function closeAndRun(action: () => void): void {
+    if (isVisible) {
+      onClose();
+      action();
+    }
+  }
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      animationIn="fadeInUp"
+      animationOut="fadeOut"
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropOpacity={BACKDROP_OPACITY}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={[styles.modal, {paddingBottom}]}>
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <View
+          testID="dialog"
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.dialog,
+            {width: contentWidth, maxHeight: contentHeight},
+          ]}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text color={colors.textSecondary}>{message}</Text>
+            {children}
+            {alternatives.length > 0 && (
+              <Text variant="label" style={styles.alternativesTitle}>
+                {t('dialog.alternatives')}
+              </Text>
+            )}
+            {alternatives.map(({label, testID, onPress}) => (
+              <ActionButton
+                key={testID}
+                testID={testID}
+                variant="neutral"
+                label={label}
+                onPress={() => closeAndRun(onPress)}
+                isSingleShot
+              />
+            ))}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <ActionButton
+              testID="dialog-cancel"
+              variant="outline"
+              label={t('common.cancel')}
+              onPress={onClose}
+              isSingleShot
+              isFooter
+              style={styles.button}
+            />
+            <ActionButton
+              testID="dialog-confirm"
+              variant="accent"
+              label={confirmLabel ?? t('common.confirm')}
+              onPress={() => closeAndRun(onConfirm)}
+              isSingleShot
+              isFooter
+              style={styles.button}
+            />
+          </View>
+        </View>
+      </MaxFontScaleContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {margin: 0, alignItems: 'center', justifyContent: 'flex-end'},
+  dialog: {
+    ...surfaces.panel,
+    gap: spacing.lg,
+    padding: spacing.lg + 2,
+    borderRadius: radii.large,
+    borderColor: colors.subtleRim,
+    boxShadow: `0 0 24px ${applyOpacity(colors.accent, 0.25)}`,
+  },
+  content: {gap: spacing.sm},
+  alternativesTitle: {marginTop: spacing.xs},
+  buttons: {flexDirection: 'row', gap: spacing.sm},
+  button: {flex: 1},
+});

@@ -1,0 +1,52 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Icon} from 'components/icons';
+import {Text} from 'components/Text';
+import {colors} from 'theme/colors';
+import {radii, spacing} from 'theme/metrics';
+
+interface Props {
+  icon: Icon;
+  title: string;
+  description?: string;
+  /** The action that leads out of this state. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon: StateIcon,
+  title,
+  description,
+  children,
+}: Props): ReactElement {
+  return (
+    <View style={styles.frame}>
+      <StateIcon size={34} color={colors.textSecondary} />
+      <Text variant="strong" isCentered isFitted numberOfLines={3}>
+        {title}
+      </Text>
+      {description !== undefined && (
+        <Text variant="caption" size={15} isCentered>
+          {description}
+        </Text>
+      )}
+      {children !== undefined && <View style={styles.action}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
+  action: {alignSelf: 'stretch', marginTop: spacing.sm},
+});

@@ -1,0 +1,57 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ChipGroup} from 'components/ChipGroup';
+import {MatchTimeline} from 'components/MatchTimeline';
+import {ScoreTile} from 'components/ScoreTile';
+import {useTranslation} from 'i18n';
+import {getMatchSummary} from 'rules/summary';
+import {SIDES, type Match} from 'rules/types';
+import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {Overview} from './overview';
+import {PlayerSheet} from './player-sheet';
+
+const TABS = ['overview', 'players', 'timeline'] as const;
+
+/** The summary of the current or a past match. Home is on the left, as on the score sheet. */
+export function MatchReport({match}: {match: Match}): ReactElement {
+  const {t} = useTranslation();
+  const {isCompact, contentWidth, gap} = useScreenMetrics();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const summary = useMemo(() => getMatchSummary(match), [match]);
+
+  return (
+    <>
+      <View style={[styles.scores, {gap}]}>
+        {SIDES.map(side => (
+          <ScoreTile
+            key={side}
+            team={match.teams[side]}
+            score={summary.score[side]}
+            scoreTestID={`summary-score-${side}`}
+            width={(contentWidth - gap) / 2}
+            nameSize={isCompact ? 12 : 14}
+            scoreSize={isCompact ? 38 : 66}
+          />
+        ))}
+      </View>
+      <ChipGroup
+        role="tab"
+        label={t('summary.title')}
+        options={TABS.map(value => ({
+          value,
+          label: t(`summary.tab.${value}`),
+          testID: `summary-tab-${value}`,
+        }))}
+        selectedValue={tab}
+        onSelect={setTab}
+      />
+      {tab === 'overview' && <Overview match={match} summary={summary} />}
+      {tab === 'players' && <PlayerSheet match={match} />}
+      {tab === 'timeline' && <MatchTimeline match={match} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({scores: {flexDirection: 'row'}});

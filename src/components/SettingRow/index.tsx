@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ChevronRightIcon, type Icon} from 'components/icons';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {colors} from 'theme/colors';
+import {sizes, spacing} from 'theme/metrics';
+
+interface Props {
+  icon: Icon;
+  title: string;
+  description?: string;
+  /** Makes the row a switch. Without it, the row is a link. */
+  isOn?: boolean;
+  onPress(): void;
+  testID: string;
+}
+
+export function SettingRow({
+  icon: RowIcon,
+  title,
+  description,
+  isOn,
+  onPress,
+  testID,
+}: Props): ReactElement {
+  const isSwitch = isOn !== undefined;
+  return (
+    <Touchable
+      testID={testID}
+      role={isSwitch ? 'switch' : 'button'}
+      label={title}
+      accessibilityHint={description}
+      aria-checked={isOn}
+      onPress={onPress}
+      style={styles.row}>
+      <RowIcon size={sizes.icon} color={colors.text} />
+      <View style={styles.texts}>
+        <Text variant="strong">{title}</Text>
+        {description !== undefined && (
+          <Text variant="caption">{description}</Text>
+        )}
+      </View>
+      {isSwitch ? (
+        <View style={[styles.track, isOn && styles.activeTrack]}>
+          <View style={styles.thumb} />
+        </View>
+      ) : (
+        <ChevronRightIcon size={sizes.icon} color={colors.text} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: {flex: 1},
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: 15,
+    alignItems: 'flex-start',
+    backgroundColor: colors.borderStrong,
+  },
+  activeTrack: {alignItems: 'flex-end', backgroundColor: colors.accent},
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,54 @@
+import {createContext, useContext, type ReactElement} from 'react';
+import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
+
+import {colors} from 'theme/colors';
+import {MAX_FONT_SCALE} from 'theme/metrics';
+import {textVariants, type TextVariant} from 'theme/typography';
+
+const MIN_FITTED_SCALE = 0.5;
+
+export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE);
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: string;
+  size?: number;
+  isCentered?: boolean;
+  /** Shrinks the text to fit `numberOfLines`, which defaults to 1. */
+  isFitted?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color,
+  size,
+  isCentered = false,
+  isFitted = false,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
+      adjustsFontSizeToFit={isFitted}
+      minimumFontScale={MIN_FITTED_SCALE}
+      numberOfLines={isFitted ? 1 : undefined}
+      {...textProps}
+      style={[
+        styles.base,
+        textVariants[variant],
+        color !== undefined && {color},
+        size !== undefined && {fontSize: size},
+        isCentered && styles.centered,
+        isFitted && styles.fitted,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: {color: colors.text, includeFontPadding: false},
+  centered: {textAlign: 'center'},
+  fitted: {flexShrink: 1, maxWidth: '100%'},
+});

@@ -1,0 +1,40 @@
+import type {noticesTexts as englishTexts} from '../en/notices';
+
+export const noticesTexts: typeof englishTexts = {
+  notice: {
+    saveFailure: 'Speichern fehlgeschlagen – Änderungen können verloren gehen',
+    deleteFailure: 'Löschen fehlgeschlagen. Bitte erneut versuchen',
+    matchUnreadable: 'Das gespeicherte Spiel war nicht lesbar',
+    settingsUnreadable: 'Die Einstellungen waren nicht lesbar',
+    noGoalToRemove: 'Kein Tor zum Entfernen',
+    goalOnStoppedClock: 'Die Uhr steht',
+    duplicateGoal: 'Zwei Tore in %{seconds} Sekunden',
+    duplicateGoalAtOnce: 'Zwei Tore in 1 Sekunde',
+    punishmentSaved: '%{player}: %{type}',
+    punishmentOverLimit: '%{player}: %{type}, über Limit',
+    thirdSuspension: '%{player}: zum dritten Mal %{type}',
+    timeoutOverLimit: '%{team}: %{rule}',
+    timeoutLimit: {
+      noneInFormat: 'kein Time-out in diesem Modus',
+      noneInOvertime: 'kein Time-out in der Verlängerung',
+      onePerHalf: 'nur ein Time-out pro Halbzeit',
+      threePerMatch: 'nur drei Time-outs pro Spiel',
+      twoPerHalf: 'nur zwei Time-outs pro Halbzeit',
+      oneInFinalMinutes: 'nur ein Time-out in den letzten 5 Minuten',
+    },
+    periodEnd: 'Zeit abgelaufen',
+    timeoutSignal: 'Time-out: noch 10 Sekunden',
+    timeoutEnd: 'Time-out beendet',
+    breakEnd: 'Pause beendet',
+    reductionEnd: 'Hinausstellung beendet: %{players}',
+    undone: 'Rückgängig: %{step}',
+    redone: 'Wiederhergestellt: %{step}',
+    action: {
+      remove: 'Entfernen',
+      start: 'Start',
+      redo: 'Wiederholen',
+      redCard: 'Rote Karte',
+      blueCard: 'Blaue Karte',
+    },
+  },
+};

@@ -1,0 +1,65 @@
+import type {resultsTexts as englishTexts} from '../en/results';
+
+export const resultsTexts: typeof englishTexts = {
+  shootout: {
+    title: '7-m-Werfen',
+    whoStarts: 'Wer wirft zuerst?',
+    tossRule: 'Wer das Los gewinnt, wählt, ob er zuerst oder zuletzt wirft.',
+    throwsFirst: 'Wirft zuerst',
+    round: 'Runde %{round}',
+    afterOvertime: 'Nach Verl. %{score}',
+    afterRegularTime: 'Spielende %{score}',
+    nextThrow: 'Wurf %{number} von %{total}',
+    winner: 'Sieger · %{score}',
+    ineligible: 'Nicht wurfberechtigt: %{players}',
+    missed: 'Kein Tor',
+    undoThrow: 'Wurf zurück',
+    undoStart: 'Los zurück',
+    switchTeam: 'Team wechseln',
+  },
+  summary: {
+    title: 'Spielübersicht',
+    tab: {
+      overview: 'Übersicht',
+      players: 'Spieler',
+      timeline: 'Verlauf',
+    },
+    firstHalfAndHalfTime: '1. Halbzeit · Pausenstand',
+    officialResult: 'Offizielles Ergebnis',
+    total: {
+      warning: 'Verwarnungen',
+      suspension2: 'Hinausstellungen',
+      disqualification: 'Disqualifikationen',
+    },
+    teamTimeouts: 'Team-Time-outs',
+    lead: 'Führung',
+    largestLead: '%{team}: bis +%{lead}',
+    writtenReport: 'Schriftlicher Bericht: %{player}, %{time}',
+    numberColumn: 'Nr.',
+    noPunishments: 'Keine Strafen',
+    noTimeouts: 'Keine',
+    saveAndStartNext: 'Speichern und nächstes Spiel',
+    startNext: 'Verwerfen und nächstes Spiel',
+  },
+  history: {
+    title: 'Frühere Spiele',
+    today: 'Heute',
+    yesterday: 'Gestern',
+    halfTime: 'Halbzeit %{score}',
+    afterOvertime: 'Nach Verlängerung',
+    afterShootout: '7-m-Werfen %{score}',
+    emptyTitle: 'Noch keine früheren Spiele',
+    emptyMessage:
+      'Jedes Spiel wird hier gespeichert, wenn du es beendest oder zurücksetzt.',
+    failed: 'Frühere Spiele konnten nicht geladen werden',
+    retry: 'Erneut versuchen',
+    unreadable: 'Dieses Spiel ist nicht lesbar',
+    deleteTitle: 'Spiel löschen?',
+    deleteMessage:
+      'Es wird von diesem Telefon entfernt. Das lässt sich nicht rückgängig machen.',
+    deleteAll: 'Alle löschen',
+    deleteAllTitle: 'Alle früheren Spiele löschen?',
+    deleteAllMessage:
+      'Alle früheren Spiele (%{total}) werden von diesem Telefon entfernt. Das lässt sich nicht rückgängig machen.',
+  },
+};

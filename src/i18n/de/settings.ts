@@ -1,0 +1,40 @@
+import type {settingsTexts as englishTexts} from '../en/settings';
+
+export const settingsTexts: typeof englishTexts = {
+  format: {
+    title: 'Spielmodus',
+    minutes: '%{minutes} Min.',
+    teamName: 'Mannschaftsname, %{team}',
+    teamNamePlaceholder: '%{team} (Name optional)',
+    nameTooLong: 'Ein Name darf höchstens %{max} Zeichen haben.',
+    playingTime: 'Spielzeit',
+    periodCount: 'Abschnitte',
+    period: 'Abschnitt',
+    break: 'Pause',
+    overtimeHalf: 'Verl.-Hälfte',
+    rules: 'Regeln',
+    suspension: 'Strafzeit',
+    timeoutRule: {
+      threePerMatch: '3 pro Spiel',
+      onePerHalf: '1 pro Halbzeit',
+      none: 'Keine',
+    },
+    appliesOnLeaving: 'Änderungen gelten, sobald du zurückgehst.',
+  },
+  settings: {
+    title: 'Einstellungen',
+    feedback: 'Signale',
+    sounds: 'Töne',
+    soundsDescription: 'Nie im Lautlos-Modus',
+    haptics: 'Vibration',
+    stoppedClockReminder: 'Erinnerung bei stehender Uhr',
+    reminderDescription: 'Vibriert alle 30 Sekunden',
+    clock: 'Uhr',
+    secondHalfStart: 'Die 2. Halbzeit beginnt bei',
+    stopClockForPunishments: 'Stopp bei 2 Min. und Rot',
+    stopClockDescription: 'Im Moment des Wischens nach oben',
+    app: 'App',
+    language: 'Sprache',
+    deviceLanguage: 'Wie das Telefon',
+  },
+};

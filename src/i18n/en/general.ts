@@ -1,0 +1,43 @@
+export const generalTexts = {
+  common: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    confirm: 'Confirm',
+    delete: 'Delete',
+    save: 'Save',
+    loading: 'Loading',
+    decrease: 'Decrease: %{label}',
+    increase: 'Increase: %{label}',
+  },
+  team: {
+    home: 'Home',
+    away: 'Away',
+    none: 'None',
+    bench: 'Bench',
+  },
+  color: {
+    white: 'White',
+    black: 'Black',
+    red: 'Red',
+    orange: 'Orange',
+    yellow: 'Yellow',
+    green: 'Green',
+    sky: 'Sky',
+    blue: 'Blue',
+    purple: 'Purple',
+    pink: 'Pink',
+  },
+  period: {
+    short: 'P%{period}',
+    numbered: 'Period %{period}',
+    firstHalf: '1st half',
+    secondHalf: '2nd half',
+    overtimeHalf: 'Overtime %{overtime}, %{half}',
+  },
+  recovery: {
+    title: 'This screen could not be shown',
+    message: 'Your match is safe, and a running clock keeps counting.',
+    continue: 'Continue the match',
+  },
+};

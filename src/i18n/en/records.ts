@@ -1,0 +1,56 @@
+export const recordsTexts = {
+  punishment: {
+    register: 'Register punishment',
+    playerNumber: 'Player number',
+    deleteDigit: 'Delete digit',
+    punishedEarlier: 'Punished earlier',
+    nobodyPunished: 'Nobody in this team has been punished',
+    suspensionSymbol: "2'",
+    earlierCount: '%{type}, earlier: %{earlier}',
+    overLimit: 'Over limit',
+    advice: {
+      alreadyDisqualified: 'Number %{player} is already disqualified.',
+      thirdSuspensionDisqualifies:
+        'A third 2 min disqualifies number %{player}.',
+      noFurtherPlayerWarning:
+        'No further warning for number %{player}: at least 2 min.',
+      noFurtherTeamWarning:
+        'The team has three. No further warning: at least 2 min.',
+      benchDisqualificationNext:
+        'Only one 2 min for all officials: next is disqualification.',
+      benchSuspensionNext: 'The bench has a warning: next is 2 min.',
+    },
+  },
+  log: {
+    title: 'Punishment log',
+    empty: 'No punishments yet',
+  },
+  event: {
+    goal: 'Goal',
+    teamTimeout: 'Time-out',
+    warning: 'Warning',
+    suspension2: '2 min',
+    disqualification: 'Disqualification',
+    blueCard: 'Blue card',
+    blueCardDescription: 'A written report follows',
+    timeline: 'Timeline',
+    emptyTimeline: 'No goals, punishments or time-outs',
+    correctionHint: 'Tap an entry to correct it. Hold to delete.',
+    add: 'Add a missed entry',
+    addTitle: 'Add entry',
+    editTitle: 'Correct entry',
+    deleteTitle: 'Delete entry?',
+    type: 'Type',
+    team: 'Team',
+    number: 'Number',
+    benchNumber: 'Number 0 is the bench.',
+    time: 'Time',
+    minute: 'Minute',
+    second: 'Second',
+    numberRange: 'Enter a number from %{min} to %{max}.',
+    timeBeforePeriod: 'This period starts at %{time}.',
+    discardTitle: 'Discard changes?',
+    discardMessage: 'Your changes to this entry are not saved yet.',
+    discard: 'Discard',
+  },
+};

@@ -1,0 +1,40 @@
+import type {noticesTexts as englishTexts} from '../en/notices';
+
+export const noticesTexts: typeof englishTexts = {
+  notice: {
+    saveFailure: 'No se pudo guardar: pueden perderse cambios',
+    deleteFailure: 'No se pudo eliminar. Inténtalo de nuevo',
+    matchUnreadable: 'No se pudo leer el partido guardado',
+    settingsUnreadable: 'No se pudieron leer los ajustes',
+    noGoalToRemove: 'No hay gol que quitar',
+    goalOnStoppedClock: 'El reloj está parado',
+    duplicateGoal: 'Dos goles en %{seconds} segundos',
+    duplicateGoalAtOnce: 'Dos goles en 1 segundo',
+    punishmentSaved: '%{player}: %{type}',
+    punishmentOverLimit: '%{player}: %{type}, supera el límite',
+    thirdSuspension: '%{player}: %{type} por tercera vez',
+    timeoutOverLimit: '%{team}: %{rule}',
+    timeoutLimit: {
+      noneInFormat: 'este formato no tiene tiempos muertos',
+      noneInOvertime: 'no hay tiempos muertos en la prórroga',
+      onePerHalf: 'solo un tiempo muerto por parte',
+      threePerMatch: 'solo tres tiempos muertos por partido',
+      twoPerHalf: 'solo dos tiempos muertos por parte',
+      oneInFinalMinutes: 'solo un tiempo muerto en los últimos 5 min',
+    },
+    periodEnd: 'Tiempo cumplido',
+    timeoutSignal: 'Tiempo muerto: quedan 10 segundos',
+    timeoutEnd: 'Fin del tiempo muerto',
+    breakEnd: 'Fin del descanso',
+    reductionEnd: 'Fin de exclusión: %{players}',
+    undone: 'Deshecho: %{step}',
+    redone: 'Rehecho: %{step}',
+    action: {
+      remove: 'Quitar',
+      start: 'Iniciar',
+      redo: 'Rehacer',
+      redCard: 'Tarjeta roja',
+      blueCard: 'Tarjeta azul',
+    },
+  },
+};

@@ -1,0 +1,40 @@
+import type {settingsTexts as englishTexts} from '../en/settings';
+
+export const settingsTexts: typeof englishTexts = {
+  format: {
+    title: 'Formato del partido',
+    minutes: '%{minutes} min',
+    teamName: 'Nombre del equipo, %{team}',
+    teamNamePlaceholder: '%{team} (nombre opcional)',
+    nameTooLong: 'Un nombre puede tener hasta %{max} caracteres.',
+    playingTime: 'Tiempo de juego',
+    periodCount: 'Periodos',
+    period: 'Periodo',
+    break: 'Descanso',
+    overtimeHalf: 'Parte prórroga',
+    rules: 'Reglas',
+    suspension: 'Exclusión',
+    timeoutRule: {
+      threePerMatch: '3 por partido',
+      onePerHalf: '1 por parte',
+      none: 'Ninguno',
+    },
+    appliesOnLeaving: 'Los cambios se aplican al volver.',
+  },
+  settings: {
+    title: 'Ajustes',
+    feedback: 'Avisos',
+    sounds: 'Sonidos',
+    soundsDescription: 'Nunca con el teléfono en silencio',
+    haptics: 'Vibración',
+    stoppedClockReminder: 'Aviso de reloj parado',
+    reminderDescription: 'Vibra cada 30 segundos',
+    clock: 'Reloj',
+    secondHalfStart: 'La 2.ª parte empieza en',
+    stopClockForPunishments: 'Parar en 2 min y tarjeta roja',
+    stopClockDescription: 'En cuanto deslizas hacia arriba',
+    app: 'Aplicación',
+    language: 'Idioma',
+    deviceLanguage: 'El del teléfono',
+  },
+};

@@ -1,0 +1,40 @@
+import type {noticesTexts as englishTexts} from '../en/notices';
+
+export const noticesTexts: typeof englishTexts = {
+  notice: {
+    saveFailure: 'Échec de l’enregistrement — risque de perte',
+    deleteFailure: 'Échec de la suppression. Réessayez',
+    matchUnreadable: 'Le match enregistré est illisible',
+    settingsUnreadable: 'Les réglages enregistrés sont illisibles',
+    noGoalToRemove: 'Aucun but à retirer',
+    goalOnStoppedClock: 'Le chrono est arrêté',
+    duplicateGoal: 'Deux buts en %{seconds} secondes',
+    duplicateGoalAtOnce: 'Deux buts en 1 seconde',
+    punishmentSaved: '%{player} : %{type}',
+    punishmentOverLimit: '%{player} : %{type}, hors limite',
+    thirdSuspension: '%{player} : troisième %{type}',
+    timeoutOverLimit: '%{team} : %{rule}',
+    timeoutLimit: {
+      noneInFormat: 'pas de temps mort dans ce format',
+      noneInOvertime: 'pas de temps mort en prolongation',
+      onePerHalf: 'un seul temps mort par mi-temps',
+      threePerMatch: 'trois temps morts par match au plus',
+      twoPerHalf: 'deux temps morts par mi-temps au plus',
+      oneInFinalMinutes: 'un seul temps mort dans les 5 dernières min',
+    },
+    periodEnd: 'Temps écoulé',
+    timeoutSignal: 'Temps mort : encore 10 secondes',
+    timeoutEnd: 'Fin du temps mort',
+    breakEnd: 'Fin de la pause',
+    reductionEnd: 'Fin d’exclusion : %{players}',
+    undone: 'Annulé : %{step}',
+    redone: 'Rétabli : %{step}',
+    action: {
+      remove: 'Retirer',
+      start: 'Démarrer',
+      redo: 'Rétablir',
+      redCard: 'Carton rouge',
+      blueCard: 'Carton bleu',
+    },
+  },
+};

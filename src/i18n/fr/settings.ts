@@ -1,0 +1,40 @@
+import type {settingsTexts as englishTexts} from '../en/settings';
+
+export const settingsTexts: typeof englishTexts = {
+  format: {
+    title: 'Format du match',
+    minutes: '%{minutes} min',
+    teamName: 'Nom de l’équipe, %{team}',
+    teamNamePlaceholder: '%{team} (nom facultatif)',
+    nameTooLong: 'Un nom compte %{max} caractères au plus.',
+    playingTime: 'Temps de jeu',
+    periodCount: 'Périodes',
+    period: 'Période',
+    break: 'Pause',
+    overtimeHalf: 'Mi-temps prol.',
+    rules: 'Règles',
+    suspension: 'Exclusion',
+    timeoutRule: {
+      threePerMatch: '3 par match',
+      onePerHalf: '1 par mi-temps',
+      none: 'Aucun',
+    },
+    appliesOnLeaving: 'Les modifications s’appliquent au retour.',
+  },
+  settings: {
+    title: 'Réglages',
+    feedback: 'Signaux',
+    sounds: 'Sons',
+    soundsDescription: 'Jamais en mode silencieux',
+    haptics: 'Vibration',
+    stoppedClockReminder: 'Rappel de chrono arrêté',
+    reminderDescription: 'Une vibration toutes les 30 secondes',
+    clock: 'Chrono',
+    secondHalfStart: 'La 2e mi-temps commence à',
+    stopClockForPunishments: 'Arrêt pour 2 min et carton rouge',
+    stopClockDescription: 'Dès le balayage vers le haut',
+    app: 'Application',
+    language: 'Langue',
+    deviceLanguage: 'Celle du téléphone',
+  },
+};

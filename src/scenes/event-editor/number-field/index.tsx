@@ -1,0 +1,79 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, TextInput} from 'react-native';
+
+import {FieldError} from 'components/FieldError';
+import {Stepper} from 'components/Stepper';
+import {useTranslation} from 'i18n';
+import {formatTwoDigits} from 'rules/time';
+import {colors} from 'theme/colors';
+import {fonts} from 'theme/fonts';
+import {MAX_FIXED_LAYOUT_FONT_SCALE, sizes} from 'theme/metrics';
+import {surfaces} from 'theme/surfaces';
+
+import {
+  FIELD_RANGES,
+  parseField,
+  type EventDraft,
+  type NumberFieldName,
+} from '../eventDraft';
+
+interface Props {
+  name: NumberFieldName;
+  label: string;
+  draft: EventDraft;
+  onChange(changes: Partial<EventDraft>): void;
+  testID: string;
+}
+
+/** A number that can be typed or stepped. */
+export function NumberField({
+  name,
+  label,
+  draft,
+  onChange,
+  testID,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const range = FIELD_RANGES[name];
+  const value = parseField(name, draft[name]);
+  const formatValue = name === 'playerText' ? String : formatTwoDigits;
+
+  return (
+    <>
+      <Stepper
+        testID={testID}
+        label={label}
+        value={value ?? range.min}
+        range={range}
+        onChange={nextValue => onChange({[name]: formatValue(nextValue)})}>
+        <TextInput
+          testID={`${testID}-input`}
+          aria-label={label}
+          value={draft[name]}
+          onChangeText={text => onChange({[name]: text})}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+          style={[styles.input, value === null && styles.invalidInput]}
+        />
+      </Stepper>
+      {value === null && <FieldError message={t('event.numberRange', range)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...surfaces.card,
+    width: 68,
+    height: sizes.touchTarget,
+    padding: 0,
+    backgroundColor: colors.background,
+    color: colors.text,
+    fontFamily: fonts.black,
+    fontSize: 20,
+    textAlign: 'center',
+  },
+  invalidInput: {borderColor: colors.danger},
+});

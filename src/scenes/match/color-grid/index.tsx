@@ -1,0 +1,98 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {BanIcon, CheckIcon} from 'components/icons';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {useAppDispatch, useMatchSelector} from 'data/redux/hooks';
+import {matchActions} from 'data/redux/slices/match';
+import {useTranslation} from 'i18n';
+import {getTeamName} from 'i18n/matchText';
+import {getOtherSide} from 'rules/sides';
+import {COLOR_IDS, type Side} from 'rules/types';
+import {colors, teamColors} from 'theme/colors';
+import {
+  MAX_FIXED_LAYOUT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from 'theme/metrics';
+import {surfaces} from 'theme/surfaces';
+
+interface Props {
+  side: Side;
+  onChosen(): void;
+}
+
+export function ColorGrid({side, onChosen}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const {t} = useTranslation();
+  const teams = useMatchSelector(match => match.teams);
+  const otherTeam = teams[getOtherSide(side)];
+
+  return (
+    <View role="radiogroup" style={styles.grid}>
+      {COLOR_IDS.map(colorId => {
+        const {fill, text} = teamColors[colorId];
+        const isSelected = colorId === teams[side].colorId;
+        const isTaken = colorId === otherTeam.colorId;
+        const colorName = t(`color.${colorId}`);
+        return (
+          <Touchable
+            key={colorId}
+            testID={`color-option-${colorId}`}
+            role="radio"
+            aria-checked={isSelected}
+            label={colorName}
+            disabled={isTaken}
+            onPress={() => {
+              dispatch(matchActions.teamColorChosen({side, colorId}));
+              onChosen();
+            }}
+            isSingleShot
+            style={styles.option}>
+            <View style={[styles.ring, isSelected && styles.selectedRing]}>
+              <View style={[styles.swatch, {backgroundColor: fill}]}>
+                {isSelected && <CheckIcon size={sizes.icon} color={text} />}
+                {isTaken && <BanIcon size={sizes.icon} color={text} />}
+              </View>
+            </View>
+            <Text
+              variant="caption"
+              color={colors.text}
+              maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+              isFitted>
+              {isTaken ? getTeamName(t, otherTeam) : colorName}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  option: {width: '20%', alignItems: 'center'},
+  ring: {
+    width: '100%',
+    aspectRatio: 1,
+    padding: 2,
+    borderRadius: radii.large,
+    borderWidth: 3,
+    borderColor: colors.transparent,
+  },
+  selectedRing: {borderColor: colors.text},
+  swatch: {
+    ...surfaces.team,
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.panel - 1,
+  },
+});

@@ -1,0 +1,110 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {FadeOut} from 'react-native-reanimated';
+
+import {Ball} from 'components/Ball';
+import {GestureSurface} from 'components/GestureSurface';
+import {PaletteIcon} from 'components/icons';
+import {Sheen} from 'components/Sheen';
+import {TeamName} from 'components/TeamName';
+import {Text} from 'components/Text';
+import {useTranslation} from 'i18n';
+import type {Side} from 'rules/types';
+import {teamColors} from 'theme/colors';
+import {MOTION_MS, radii, sizes, spacing} from 'theme/metrics';
+import {surfaces} from 'theme/surfaces';
+
+import {ReductionTabs} from '../reduction-tabs';
+import type {MatchPartProps} from '../types';
+import {Score} from './Score';
+import {useTeamPanelViewModel} from './useTeamPanelViewModel';
+
+const BALL_EXIT = FadeOut.duration(MOTION_MS);
+
+interface Props extends MatchPartProps {
+  side: Side;
+}
+
+export const TeamPanel = memo(function TeamPanel({
+  side,
+  layout,
+  commands,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {team, isSetup, hasBall, label, handlers, actions} =
+    useTeamPanelViewModel(side, commands);
+  const {fill, text} = teamColors[team.colorId];
+  const {isCompact, panelWidth, panelHeight} = layout;
+
+  const nameHeight = isCompact ? 30 : 44;
+  const ballSize = Math.round(panelHeight * 0.11);
+  const scoreSize = Math.round(
+    Math.min(panelHeight * 0.345, panelWidth * 0.75),
+  );
+  const scoreHeight = Math.round(scoreSize * (isCompact ? 0.95 : 1.05));
+  const footerHeight = panelHeight - nameHeight - ballSize - scoreHeight;
+
+  return (
+    <GestureSurface
+      testID={`team-panel-${side}`}
+      label={label}
+      valueText={t('match.goalCount', {goals: team.goals})}
+      handlers={handlers}
+      actions={actions}
+      style={[
+        styles.panel,
+        {width: panelWidth, height: panelHeight, backgroundColor: fill},
+      ]}
+      overlay={
+        <ReductionTabs
+          side={side}
+          isCompact={isCompact}
+          maxHeight={footerHeight}
+        />
+      }>
+      <Sheen />
+      <View style={[styles.centered, styles.name, {height: nameHeight}]}>
+        <TeamName team={team} size={isCompact ? 14 : 16} />
+      </View>
+      <View style={[styles.centered, {height: ballSize}]}>
+        {hasBall && (
+          <Animated.View testID={`ball-marker-${side}`} exiting={BALL_EXIT}>
+            <Ball size={ballSize} />
+          </Animated.View>
+        )}
+      </View>
+      <View style={[styles.score, {height: scoreHeight}]}>
+        <Score
+          side={side}
+          goalCount={team.goals}
+          color={text}
+          maxSize={scoreSize}
+          maxWidth={panelWidth - spacing.lg}
+        />
+      </View>
+      {isSetup && (
+        <View style={[styles.centered, styles.colorHint]}>
+          <View>
+            <PaletteIcon size={sizes.smallIcon} color={text} />
+          </View>
+          <Text size={14} color={text} isFitted>
+            {t('match.tapForColor')}
+          </Text>
+        </View>
+      )}
+    </GestureSurface>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: {...surfaces.team, borderRadius: radii.large},
+  centered: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  name: {paddingTop: spacing.xs},
+  score: {justifyContent: 'center'},
+  colorHint: {marginTop: 'auto', marginBottom: spacing.md + 2, gap: 6},
+});

@@ -1,0 +1,55 @@
+import {useCallback, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ClockReadout} from 'components/ClockReadout';
+import {DeleteEventDialog} from 'components/DeleteEventDialog';
+import {Screen} from 'components/Screen';
+import {SwipeArea} from 'components/SwipeArea';
+import {Text} from 'components/Text';
+import {useAppSelector, useMatchSelector} from 'data/redux/hooks';
+import {selectDisplayedSides} from 'data/redux/selectors';
+import {useEventActions} from 'hooks/useEventActions';
+import {useTranslation} from 'i18n';
+import type {SceneProps} from 'scenes/routes';
+import {spacing} from 'theme/metrics';
+
+import {LogColumn} from './log-column';
+
+export function PunishmentLogScene({
+  navigation,
+}: SceneProps<'PunishmentLog'>): ReactElement {
+  const {t} = useTranslation();
+  const sides = useAppSelector(selectDisplayedSides);
+  const hasEntries = useMatchSelector(match => match.punishments.length > 0);
+  const {actions, deletion} = useEventActions();
+  const returnToMatch = useCallback(() => navigation.popToTop(), [navigation]);
+
+  return (
+    <>
+      <SwipeArea
+        testID="punishment-log"
+        direction="swipeRight"
+        onSwipe={returnToMatch}>
+        <Screen
+          title={t('log.title')}
+          headerAccessory={<ClockReadout size={19} />}>
+          <View style={styles.columns}>
+            {sides.map(side => (
+              <LogColumn key={side} side={side} actions={actions} />
+            ))}
+          </View>
+          {hasEntries && (
+            <Text variant="caption" isCentered>
+              {t('event.correctionHint')}
+            </Text>
+          )}
+        </Screen>
+      </SwipeArea>
+      <DeleteEventDialog {...deletion} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {flex: 1, flexDirection: 'row', gap: spacing.sm},
+});

@@ -1,0 +1,187 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ActionButton} from 'components/ActionButton';
+import {Banner} from 'components/Banner';
+import {
+  ArrowLeftRightIcon,
+  CheckIcon,
+  FlagIcon,
+  UndoIcon,
+  XIcon,
+} from 'components/icons';
+import {Card} from 'components/PunishmentIcon';
+import {Screen} from 'components/Screen';
+import {ScrollArea} from 'components/ScrollArea';
+import {Text} from 'components/Text';
+import {TileButton} from 'components/TileButton';
+import {Touchable} from 'components/Touchable';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {selectMatch} from 'data/redux/selectors';
+import {beginShootout} from 'data/redux/thunks/shootout';
+import {useTranslation} from 'i18n';
+import {getTeamName} from 'i18n/matchText';
+import {SIDES, type Match, type Shootout} from 'rules/types';
+import {colors} from 'theme/colors';
+import {sizes, spacing} from 'theme/metrics';
+import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {TeamBanner} from './team-banner';
+import {ThrowBoard} from './throw-board';
+import {useShootoutViewModel} from './useShootoutViewModel';
+
+function StartingTeamChoice({match}: {match: Match}): ReactElement {
+  const dispatch = useAppDispatch();
+  const {t} = useTranslation();
+  return (
+    <ScrollArea>
+      <View style={styles.question}>
+        <Text role="heading" variant="title" isCentered>
+          {t('shootout.whoStarts')}
+        </Text>
+        <Text color={colors.textSecondary} isCentered>
+          {t('shootout.tossRule')}
+        </Text>
+      </View>
+      {SIDES.map(side => (
+        <Touchable
+          key={side}
+          testID={`shootout-start-${side}`}
+          label={`${t('shootout.throwsFirst')}: ${getTeamName(t, match.teams[side])}`}
+          onPress={() => dispatch(beginShootout(side))}
+          isSingleShot
+          style={styles.teamChoice}>
+          <TeamBanner
+            team={match.teams[side]}
+            headline={t('shootout.throwsFirst')}
+          />
+        </Touchable>
+      ))}
+    </ScrollArea>
+  );
+}
+
+function ShootoutProgress({
+  match,
+  shootout,
+}: {
+  match: Match;
+  shootout: Shootout;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {isCompact} = useScreenMetrics();
+  const viewModel = useShootoutViewModel(match, shootout);
+  const mainButtonProps = {
+    isLarge: true,
+    isSingleShot: true,
+    style: styles.mainButton,
+  };
+
+  const controls = (
+    <>
+      <View style={[styles.row, {height: isCompact ? 68 : 112}]}>
+        {viewModel.isDecided ? (
+          <ActionButton
+            testID="shootout-finish-button"
+            variant="amber"
+            icon={FlagIcon}
+            label={t('match.nextStep.finish')}
+            onPress={viewModel.openSummary}
+            {...mainButtonProps}
+          />
+        ) : (
+          <>
+            <ActionButton
+              testID="shootout-miss-button"
+              variant="accent"
+              icon={XIcon}
+              label={t('shootout.missed')}
+              onPress={() => viewModel.saveThrow(false)}
+              {...mainButtonProps}
+            />
+            <ActionButton
+              testID="shootout-goal-button"
+              variant="green"
+              icon={CheckIcon}
+              label={t('event.goal')}
+              onPress={() => viewModel.saveThrow(true)}
+              {...mainButtonProps}
+            />
+          </>
+        )}
+      </View>
+      <View style={[styles.row, styles.tools]}>
+        <TileButton
+          testID="shootout-undo-button"
+          label={viewModel.undoLabel}
+          onPress={viewModel.undoThrow}
+          isSingleShot>
+          <UndoIcon size={sizes.icon} color={colors.text} />
+        </TileButton>
+        <TileButton
+          testID="shootout-switch-button"
+          label={t('shootout.switchTeam')}
+          disabled={viewModel.isDecided}
+          onPress={viewModel.switchTeam}
+          isSingleShot>
+          <ArrowLeftRightIcon size={sizes.icon} color={colors.text} />
+        </TileButton>
+        {SIDES.map(side => {
+          const team = getTeamName(t, match.teams[side]);
+          return (
+            <TileButton
+              key={side}
+              testID={`shootout-punish-button-${side}`}
+              label={t('match.punishLabel', {team})}
+              caption={team}
+              onPress={() => viewModel.openRegistration(side)}
+              isSingleShot>
+              <Card color={colors.redCard} />
+            </TileButton>
+          );
+        })}
+      </View>
+    </>
+  );
+
+  return (
+    <ScrollArea footer={controls}>
+      <ThrowBoard match={match} shootout={shootout} />
+      {viewModel.ineligibleText !== null && (
+        <Banner testID="shootout-ineligible" text={viewModel.ineligibleText} />
+      )}
+      <TeamBanner
+        testID="shootout-status"
+        team={viewModel.featuredTeam}
+        headline={viewModel.headline}
+      />
+    </ScrollArea>
+  );
+}
+
+export function ShootoutScene(): ReactElement {
+  const {t} = useTranslation();
+  const match = useAppSelector(selectMatch);
+  return (
+    <Screen testID="shootout" title={t('shootout.title')}>
+      {match.shootout ? (
+        <ShootoutProgress match={match} shootout={match.shootout} />
+      ) : (
+        <StartingTeamChoice match={match} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+  },
+  teamChoice: {flexGrow: 2},
+  row: {flexDirection: 'row', gap: spacing.sm},
+  tools: {minHeight: 56, gap: 6},
+  mainButton: {flex: 1},
+});
