@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {useState, type ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar, StyleSheet} from 'react-native';
@@ -32,9 +31,7 @@ function LoadedApp(): ReactElement {
   return (
     <DoubleTapGuardContext value={doubleTapGuard}>
       <ErrorBoundary FallbackComponent={RecoveryScene}>
-        <BottomSheetModalProvider>
-          <Navigator />
-        </BottomSheetModalProvider>
+        <Navigator />
         <NoticeBar />
       </ErrorBoundary>
     </DoubleTapGuardContext>

@@ -20,7 +20,7 @@ import {NOW_MS, type Scenario} from './scenario';
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/screenshots');
 const KEYBOARD_HEIGHT_RATIO = 0.42;
 const SETTLE_MS = 400;
-const WORKER_COUNT = 4;
+const WORKER_COUNT = 3;
 
 interface Capture {
   name: string;
@@ -52,7 +52,9 @@ async function captureScenario(
     page.setDefaultTimeout(15000);
     const driver = await TouchDriver.attachTo(page);
     await driver.session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-    await page.addInitScript(`Date.now = () => ${NOW_MS}`);
+    await page.addInitScript(
+      `Date.now = () => ${NOW_MS} + Math.floor(performance.now())`,
+    );
     await seedStorage(
       page,
       {
@@ -67,6 +69,7 @@ async function captureScenario(
       hasLargeText ? [...switchNames, 'largeText'] : switchNames,
     );
     await page.goto(url);
+    await page.waitForTimeout(SETTLE_MS);
     await driver.tapTargets(...taps);
     if (scenario.hasKeyboard) {
       await page.setViewportSize({

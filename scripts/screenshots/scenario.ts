@@ -4,7 +4,7 @@ import type {Match} from 'rules/types';
 import type {TouchDriver} from '../../dev/automation/TouchDriver';
 import type {SwitchName} from '../../dev/switches';
 
-/** The page's frozen time, so that every capture of a scenario is the same. */
+/** The device time at which each page loads. */
 export const NOW_MS = new Date(2027, 0, 16, 18, 0).getTime();
 
 export interface Scenario {

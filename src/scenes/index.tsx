@@ -1,3 +1,4 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   NavigationContainer,
@@ -55,39 +56,41 @@ export function Navigator(): ReactElement {
 
   return (
     <NavigationContainer theme={THEME} initialState={initialState}>
-      <Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          animation: isMotionReduced ? 'none' : 'fade',
-          animationDuration: MOTION_MS,
-        }}>
-        <Stack.Screen name="Match" component={MatchScene} />
-        <Stack.Screen
-          name="PunishmentRegistration"
-          component={PunishmentRegistrationScene}
-          options={WITHOUT_BACK_GESTURE}
-        />
-        <Stack.Screen
-          name="PunishmentLog"
-          component={PunishmentLogScene}
-          options={WITHOUT_BACK_GESTURE}
-        />
-        <Stack.Screen name="Timeline" component={TimelineScene} />
-        <Stack.Screen name="EventEditor" component={EventEditorScene} />
-        <Stack.Screen name="MatchFormat" component={MatchFormatScene} />
-        <Stack.Screen
-          name="Shootout"
-          component={ShootoutScene}
-          options={WITHOUT_BACK_GESTURE}
-        />
-        <Stack.Screen name="Summary" component={SummaryScene} />
-        <Stack.Screen name="History" component={HistoryScene} />
-        <Stack.Screen name="PastMatch" component={PastMatchScene} />
-        <Stack.Screen name="Settings" component={SettingsScene} />
-        <Stack.Screen name="Gestures" component={GesturesScene} />
-        <Stack.Screen name="About" component={AboutScene} />
-        <Stack.Screen name="Licenses" component={LicensesScene} />
-      </Stack.Navigator>
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'none' : 'fade',
+            animationDuration: MOTION_MS,
+          }}>
+          <Stack.Screen name="Match" component={MatchScene} />
+          <Stack.Screen
+            name="PunishmentRegistration"
+            component={PunishmentRegistrationScene}
+            options={WITHOUT_BACK_GESTURE}
+          />
+          <Stack.Screen
+            name="PunishmentLog"
+            component={PunishmentLogScene}
+            options={WITHOUT_BACK_GESTURE}
+          />
+          <Stack.Screen name="Timeline" component={TimelineScene} />
+          <Stack.Screen name="EventEditor" component={EventEditorScene} />
+          <Stack.Screen name="MatchFormat" component={MatchFormatScene} />
+          <Stack.Screen
+            name="Shootout"
+            component={ShootoutScene}
+            options={WITHOUT_BACK_GESTURE}
+          />
+          <Stack.Screen name="Summary" component={SummaryScene} />
+          <Stack.Screen name="History" component={HistoryScene} />
+          <Stack.Screen name="PastMatch" component={PastMatchScene} />
+          <Stack.Screen name="Settings" component={SettingsScene} />
+          <Stack.Screen name="Gestures" component={GesturesScene} />
+          <Stack.Screen name="About" component={AboutScene} />
+          <Stack.Screen name="Licenses" component={LicensesScene} />
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }

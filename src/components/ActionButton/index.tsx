@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {Icon} from 'components/icons';
 import {Sheen} from 'components/Sheen';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {buttonColors, colors, type ButtonVariant} from 'theme/colors';
-import {radii, sizes, spacing} from 'theme/metrics';
+import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   variant: ButtonVariant;
@@ -53,19 +55,3 @@ export function ActionButton({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
-  footerButton: {minHeight: 60},
-  largeButton: {borderRadius: radii.panel},
-});

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ArrowLeftIcon} from 'components/icons';
 import {SkewedTile} from 'components/SkewedTile';
@@ -8,6 +8,8 @@ import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
 import {colors} from 'theme/colors';
 import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 const TILE_HEIGHT = 40;
 
@@ -37,12 +39,3 @@ export function BackButton({isOnTeamColor = false}: Props): ReactElement {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.backButtonWidth,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

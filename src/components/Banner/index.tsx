@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {InfoIcon} from 'components/icons';
 import {Card} from 'components/PunishmentIcon';
 import {Text} from 'components/Text';
 import {colors} from 'theme/colors';
-import {radii, sizes, spacing} from 'theme/metrics';
+import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   text: string;
@@ -48,24 +50,3 @@ export function Banner({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.button,
-    borderWidth: 1,
-  },
-  padded: {paddingVertical: spacing.md - 2},
-  caution: {
-    backgroundColor: colors.cautionSurface,
-    borderColor: colors.cautionRim,
-  },
-  report: {
-    backgroundColor: colors.reportSurface,
-    borderColor: colors.reportRim,
-  },
-  text: {flex: 1, maxHeight: '100%'},
-});

@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+
+import {styles} from './styles';
 
 export interface ChipOption<Value> {
   value: Value;
@@ -63,19 +62,3 @@ export function ChipGroup<Value>({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  group: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  chip: {
-    ...surfaces.card,
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm - 2,
-  },
-  tab: {flexBasis: 0},
-  selectedChip: {backgroundColor: colors.accent, borderColor: colors.accentRim},
-});

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
@@ -7,10 +7,11 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {ActionButton} from 'components/ActionButton';
 import {MaxFontScaleContext, Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {applyOpacity, BACKDROP_OPACITY, colors} from 'theme/colors';
-import {MAX_FONT_SCALE, MOTION_MS, radii, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {BACKDROP_OPACITY, colors} from 'theme/colors';
+import {MAX_FONT_SCALE, MOTION_MS} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 export interface DialogAlternative {
   label: string;
@@ -126,19 +127,3 @@ export function ConfirmDialog({
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  modal: {margin: 0, alignItems: 'center', justifyContent: 'flex-end'},
-  dialog: {
-    ...surfaces.panel,
-    gap: spacing.lg,
-    padding: spacing.lg + 2,
-    borderRadius: radii.large,
-    borderColor: colors.subtleRim,
-    boxShadow: `0 0 24px ${applyOpacity(colors.accent, 0.25)}`,
-  },
-  content: {gap: spacing.sm},
-  alternativesTitle: {marginTop: spacing.xs},
-  buttons: {flexDirection: 'row', gap: spacing.sm},
-  button: {flex: 1},
-});

@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {Icon} from 'components/icons';
 import {Text} from 'components/Text';
 import {colors} from 'theme/colors';
-import {radii, spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   icon: Icon;
@@ -35,18 +36,3 @@ export function EmptyState({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.button,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.border,
-  },
-  action: {alignSelf: 'stretch', marginTop: spacing.sm},
-});

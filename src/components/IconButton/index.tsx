@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
 import type {Icon} from 'components/icons';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {colors} from 'theme/colors';
 import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   icon: Icon;
@@ -23,12 +24,3 @@ export function IconButton({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

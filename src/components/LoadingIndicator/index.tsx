@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 
 import {useTranslation} from 'i18n';
 import {colors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 export function LoadingIndicator(): ReactElement {
   const {t} = useTranslation();
@@ -17,7 +18,3 @@ export function LoadingIndicator(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: {flexGrow: 1, padding: spacing.lg},
-});

@@ -1,5 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ChipGroup} from 'components/ChipGroup';
 import {MatchTimeline} from 'components/MatchTimeline';
@@ -11,6 +11,7 @@ import {useScreenMetrics} from 'theme/useScreenMetrics';
 
 import {Overview} from './overview';
 import {PlayerSheet} from './player-sheet';
+import {styles} from './styles';
 
 const TABS = ['overview', 'players', 'timeline'] as const;
 
@@ -53,5 +54,3 @@ export function MatchReport({match}: {match: Match}): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({scores: {flexDirection: 'row'}});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {CheckIcon, TriangleAlertIcon} from 'components/icons';
 import {MaxFontScaleContext, Text} from 'components/Text';
@@ -8,14 +8,10 @@ import {useAppSelector} from 'data/redux/hooks';
 import type {Notice} from 'data/redux/notices';
 import {selectVisibleNotice} from 'data/redux/selectors';
 import {colors, type SurfaceColors} from 'theme/colors';
-import {
-  MAX_FIXED_LAYOUT_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from 'theme/metrics';
+import {MAX_FIXED_LAYOUT_FONT_SCALE, sizes, spacing} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
 
+import {styles} from './styles';
 import {useNoticeViewModel, type NoticeTone} from './useNoticeViewModel';
 
 const TONE_COLORS: Record<NoticeTone, SurfaceColors> = {
@@ -86,32 +82,3 @@ export function NoticeBar(): ReactElement | null {
     )
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    position: 'absolute',
-    alignSelf: 'center',
-    flexDirection: 'row',
-    borderRadius: radii.button + 2,
-  },
-  message: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-  },
-  text: {flex: 1, maxHeight: '100%'},
-  action: {
-    minWidth: 76,
-    maxWidth: '40%',
-    margin: spacing.xs,
-    marginLeft: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.button,
-    backgroundColor: colors.textOnLight,
-  },
-});

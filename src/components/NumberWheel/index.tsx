@@ -10,7 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {clampNumber} from 'rules/time';
@@ -19,6 +19,8 @@ import {
   getActionProps,
   type AccessibilityAction,
 } from 'touch/accessibilityActions';
+
+import {styles} from './styles';
 
 const VirtualizedWheelPicker = withVirtualized(WheelPicker);
 const VISIBLE_ITEM_COUNT = 5;
@@ -148,13 +150,3 @@ export function NumberWheel({
 function createPosition(mountKey: number, value: number): WheelPosition {
   return {mountKey, mountValue: value, restingValue: value, listValue: value};
 }
-
-const styles = StyleSheet.create({
-  frame: {flex: 1, justifyContent: 'center', overflow: 'hidden'},
-  item: {alignItems: 'center', justifyContent: 'center'},
-  selection: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-});

@@ -1,12 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {CheckIcon} from 'components/icons';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 export interface ListOption<Value> {
   value: Value;
@@ -54,17 +55,3 @@ export function OptionList<Value extends string>({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {gap: spacing.sm},
-  row: {
-    ...surfaces.card,
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  selectedRow: {borderColor: colors.text},
-  label: {flex: 1},
-});

@@ -1,10 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Text} from 'components/Text';
-import {colors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+
+import {styles} from './styles';
 
 interface Props {
   title?: string;
@@ -26,15 +25,3 @@ export function Panel({title, testID, children}: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {...surfaces.panel, padding: spacing.md + 2, gap: spacing.sm},
-  title: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    paddingBottom: 2,
-    marginBottom: 2,
-    borderBottomWidth: 2,
-    borderBottomColor: colors.accent,
-  },
-});

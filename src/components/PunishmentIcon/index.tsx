@@ -1,11 +1,13 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import type {PunishmentType} from 'rules/types';
 import {colors} from 'theme/colors';
+
+import {styles} from './styles';
 
 const ICON_SIZE = 24;
 
@@ -83,14 +85,3 @@ export function PunishmentIcon({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  suspensionTile: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 7,
-    backgroundColor: colors.suspensionTile,
-  },
-});

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {DisplayNumber} from 'components/DisplayNumber';
 import {TeamName} from 'components/TeamName';
 import type {Team} from 'rules/types';
 import {teamColors} from 'theme/colors';
-import {radii, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   team: Team;
@@ -42,15 +43,3 @@ export function ScoreTile({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    ...surfaces.team,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md - 2,
-    borderRadius: radii.button + 2,
-  },
-  score: {justifyContent: 'center'},
-});

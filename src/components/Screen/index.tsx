@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {BackButton} from 'components/BackButton';
 import {SaveWarning} from 'components/SaveWarning';
 import {Text} from 'components/Text';
-import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 interface Props {
   /** Adds a header with this title and a Back button. */
@@ -49,21 +49,3 @@ export function Screen({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: {flex: 1, alignItems: 'center', backgroundColor: colors.background},
-  content: {flex: 1},
-  header: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  title: {flex: 1},
-  accessories: {
-    minWidth: sizes.backButtonWidth,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-});

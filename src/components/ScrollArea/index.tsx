@@ -1,8 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, ScrollView} from 'react-native';
 
 import {spacing} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 interface Props {
   /** Stays below the scrolling content and above the keyboard. */
@@ -28,8 +30,3 @@ export function ScrollArea({footer, children}: Props): ReactElement {
     </KeyboardAvoidingView>
   );
 }
-
-const styles = StyleSheet.create({
-  area: {flex: 1, gap: spacing.sm},
-  content: {flexGrow: 1, gap: spacing.sm},
-});

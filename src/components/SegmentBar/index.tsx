@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {colors} from 'theme/colors';
+import {styles} from './styles';
 
 export const SEGMENT_COUNT = 30;
 
@@ -29,9 +29,4 @@ export const SegmentBar = memo(function SegmentBar({
       ))}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', gap: 3},
-  segment: {flex: 1, borderRadius: 2.5, backgroundColor: colors.cardRaised},
 });

@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ChevronRightIcon, type Icon} from 'components/icons';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
+import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   icon: Icon;
@@ -52,27 +54,3 @@ export function SettingRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  texts: {flex: 1},
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: 15,
-    alignItems: 'flex-start',
-    backgroundColor: colors.borderStrong,
-  },
-  activeTrack: {alignItems: 'flex-end', backgroundColor: colors.accent},
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    backgroundColor: colors.text,
-  },
-});

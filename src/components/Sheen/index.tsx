@@ -1,8 +1,10 @@
 import {memo, useId, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {colors} from 'theme/colors';
+
+import {styles} from './styles';
 
 interface Props {
   /** Replaces the white highlight and the shade with a tint from the top edge. */
@@ -16,12 +18,7 @@ export const Sheen = memo(function Sheen({tint}: Props): ReactElement {
     <View style={styles.overlay}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient
-            id={gradientId}
-            x1="0"
-            y1="0"
-            x2={tint ? 0 : 0.2}
-            y2="1">
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop
               offset="0"
               stopColor={tint ?? colors.text}
@@ -36,7 +33,7 @@ export const Sheen = memo(function Sheen({tint}: Props): ReactElement {
             <Stop
               offset="1"
               stopColor={colors.background}
-              stopOpacity={tint ? 0 : 0.17}
+              stopOpacity={tint ? 0 : 0.14}
             />
           </LinearGradient>
         </Defs>
@@ -44,8 +41,4 @@ export const Sheen = memo(function Sheen({tint}: Props): ReactElement {
       </Svg>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  overlay: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
 });

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {IconButton} from 'components/IconButton';
 import {XIcon} from 'components/icons';
@@ -14,8 +14,10 @@ import {Text} from 'components/Text';
 import {useAndroidBack} from 'hooks/useAndroidBack';
 import {useTranslation} from 'i18n';
 import {BACKDROP_OPACITY, colors} from 'theme/colors';
-import {MOTION_MS, radii, spacing} from 'theme/metrics';
+import {MOTION_MS} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 const ANIMATION_CONFIG = {duration: MOTION_MS};
 
@@ -108,25 +110,3 @@ export function Sheet({isOpen, title, onClose, children}: Props): ReactElement {
     </BottomSheetModal>
   );
 }
-
-const styles = StyleSheet.create({
-  background: {
-    pointerEvents: 'none',
-    backgroundColor: colors.panel,
-    borderTopLeftRadius: radii.large,
-    borderTopRightRadius: radii.large,
-    borderTopWidth: 1,
-    borderColor: colors.subtleRim,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 5,
-    marginTop: spacing.sm + 2,
-    borderRadius: 3,
-    backgroundColor: colors.borderStrong,
-  },
-  content: {alignSelf: 'center', gap: spacing.xs},
-  header: {flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1, paddingLeft: spacing.xs},
-});

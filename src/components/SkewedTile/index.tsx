@@ -1,6 +1,8 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {G, Rect} from 'react-native-svg';
+
+import {styles} from './styles';
 
 const SKEW_DEGREES = 16;
 const CORNER_RADIUS = 11;
@@ -37,12 +39,4 @@ export const SkewedTile = memo(function SkewedTile({
       </Svg>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  background: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
 });

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {IconButton} from 'components/IconButton';
 import {MinusIcon, PlusIcon} from 'components/icons';
@@ -9,8 +9,9 @@ import {useRepeater} from 'hooks/useRepeater';
 import {useTranslation} from 'i18n';
 import type {NumberRange} from 'rules/matchFormat';
 import {clampNumber} from 'rules/time';
-import {spacing} from 'theme/metrics';
 import {surfaces} from 'theme/surfaces';
+
+import {styles} from './styles';
 
 interface Props {
   label: string;
@@ -75,16 +76,3 @@ export function Stepper({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-  },
-  label: {flexGrow: 1, maxWidth: '100%'},
-  controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  value: {minWidth: 68, alignItems: 'center'},
-});

@@ -1,9 +1,11 @@
 import {createContext, useMemo, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, type PanGesture} from 'react-native-gesture-handler';
 
 import {TOUCH} from 'configuration/touch';
 import {useTouchTracker} from 'touch/useTouchTracker';
+
+import {styles} from './styles';
 
 interface SwipeAreaState {
   gesture: PanGesture;
@@ -57,5 +59,3 @@ export function SwipeArea({
     </SwipeAreaContext>
   );
 }
-
-const styles = StyleSheet.create({area: {flex: 1}});

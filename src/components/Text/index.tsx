@@ -1,9 +1,10 @@
 import {createContext, useContext, type ReactElement} from 'react';
-import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
+import {Text as NativeText, type TextProps} from 'react-native';
 
-import {colors} from 'theme/colors';
 import {MAX_FONT_SCALE} from 'theme/metrics';
 import {textVariants, type TextVariant} from 'theme/typography';
+
+import {styles} from './styles';
 
 const MIN_FITTED_SCALE = 0.5;
 
@@ -46,9 +47,3 @@ export function Text({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  base: {color: colors.text, includeFontPadding: false},
-  centered: {textAlign: 'center'},
-  fitted: {flexShrink: 1, maxWidth: '100%'},
-});

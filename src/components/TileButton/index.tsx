@@ -1,11 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {colors} from 'theme/colors';
-import {radii} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+
+import {styles} from './styles';
 
 interface Props extends TouchableProps {
   /** The visible text under `children`, if it is shorter than `label`. */
@@ -27,14 +26,3 @@ export function TileButton({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    ...surfaces.card,
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 3,
-    borderRadius: radii.button,
-  },
-});

@@ -1,7 +1,6 @@
 import {useContext, useRef, type ReactElement, type ReactNode} from 'react';
 import {
   Pressable,
-  StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
@@ -9,9 +8,10 @@ import {
 } from 'react-native';
 
 import {TOUCH} from 'configuration/touch';
-import {opacities} from 'theme/metrics';
 import type {Point} from 'touch/classifyTouch';
 import {DoubleTapGuardContext} from 'touch/doubleTapGuard';
+
+import {styles} from './styles';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -76,8 +76,3 @@ export function Touchable({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  pressed: {opacity: opacities.pressed},
-  disabled: {opacity: opacities.disabled},
-});

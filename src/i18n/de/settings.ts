@@ -5,7 +5,7 @@ export const settingsTexts: typeof englishTexts = {
     title: 'Spielmodus',
     minutes: '%{minutes} Min.',
     teamName: 'Mannschaftsname, %{team}',
-    teamNamePlaceholder: '%{team} (Name optional)',
+    teamNames: 'Mannschaftsnamen',
     nameTooLong: 'Ein Name darf höchstens %{max} Zeichen haben.',
     playingTime: 'Spielzeit',
     periodCount: 'Abschnitte',

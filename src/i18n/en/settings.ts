@@ -3,7 +3,7 @@ export const settingsTexts = {
     title: 'Match format',
     minutes: '%{minutes} min',
     teamName: 'Team name, %{team}',
-    teamNamePlaceholder: '%{team} (name optional)',
+    teamNames: 'Team names',
     nameTooLong: 'A name can have up to %{max} characters.',
     playingTime: 'Playing time',
     periodCount: 'Periods',

@@ -5,7 +5,7 @@ export const settingsTexts: typeof englishTexts = {
     title: 'Formato del partido',
     minutes: '%{minutes} min',
     teamName: 'Nombre del equipo, %{team}',
-    teamNamePlaceholder: '%{team} (nombre opcional)',
+    teamNames: 'Nombres de los equipos',
     nameTooLong: 'Un nombre puede tener hasta %{max} caracteres.',
     playingTime: 'Tiempo de juego',
     periodCount: 'Periodos',

@@ -5,7 +5,7 @@ export const settingsTexts: typeof englishTexts = {
     title: 'Format du match',
     minutes: '%{minutes} min',
     teamName: 'Nom de l’équipe, %{team}',
-    teamNamePlaceholder: '%{team} (nom facultatif)',
+    teamNames: 'Noms des équipes',
     nameTooLong: 'Un nom compte %{max} caractères au plus.',
     playingTime: 'Temps de jeu',
     periodCount: 'Périodes',

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Ball} from 'components/Ball';
 import {FileTextIcon} from 'components/icons';
@@ -12,7 +12,8 @@ import {APP_NAME, APP_VERSION} from 'configuration/app';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
 import {colors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 export function AboutScene({navigation}: SceneProps<'About'>): ReactElement {
   const {t} = useTranslation();
@@ -46,11 +47,3 @@ export function AboutScene({navigation}: SceneProps<'About'>): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.lg,
-  },
-});

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {spacing} from 'theme/metrics';
 
 import {GestureIllustration} from './GestureIllustration';
+import {styles} from './styles';
 
 const SECTIONS = [
   {
@@ -58,8 +58,3 @@ export function GesturesScene(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1},
-});

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 
 import {ActionButton} from 'components/ActionButton';
 import {ConfirmDialog} from 'components/ConfirmDialog';
@@ -12,9 +12,9 @@ import {Text} from 'components/Text';
 import type {HistoryEntry} from 'data/storage/matchHistory';
 import {useDateFormatter} from 'hooks/useDateFormatter';
 import {useTranslation} from 'i18n';
-import {spacing} from 'theme/metrics';
 
 import {HistoryCard} from './history-card';
+import {styles} from './styles';
 import {useHistoryViewModel} from './useHistoryViewModel';
 
 export function HistoryScene(): ReactElement {
@@ -113,12 +113,3 @@ export function HistoryScene(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {gap: spacing.sm},
-  day: {
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-});

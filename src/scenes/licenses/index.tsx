@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
-import {SectionList, StyleSheet, View} from 'react-native';
+import {SectionList, View} from 'react-native';
 
 import licenses from 'assets/licenses.json';
 import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 const SECTIONS = Object.entries(licenses.texts).map(([license, text]) => ({
   license,
@@ -45,8 +46,3 @@ export function LicensesScene(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {gap: spacing.md},
-  line: {paddingHorizontal: spacing.xs},
-});

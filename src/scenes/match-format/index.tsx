@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {ChipGroup} from 'components/ChipGroup';
 import {Panel} from 'components/Panel';
@@ -17,6 +18,7 @@ import {
 import {formatClock, MINUTE_MS} from 'rules/time';
 import {SIDES, TEAM_TIMEOUT_RULES} from 'rules/types';
 
+import {styles} from './styles';
 import {TeamNameField} from './team-name-field';
 import {useMatchFormatViewModel} from './useMatchFormatViewModel';
 
@@ -61,15 +63,17 @@ export function MatchFormatScene(): ReactElement {
   return (
     <Screen testID="match-format" title={t('format.title')}>
       <ScrollArea>
-        <Panel title={t('menu.teams')}>
-          {SIDES.map(side => (
-            <TeamNameField
-              key={side}
-              team={teams[side]}
-              name={teamNames[side]}
-              onChange={name => changeTeamName(side, name)}
-            />
-          ))}
+        <Panel title={t('format.teamNames')}>
+          <View style={styles.names}>
+            {SIDES.map(side => (
+              <TeamNameField
+                key={side}
+                team={teams[side]}
+                name={teamNames[side]}
+                onChange={name => changeTeamName(side, name)}
+              />
+            ))}
+          </View>
         </Panel>
         <Panel title={t('format.playingTime')}>
           <ChipGroup

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Screen} from 'components/Screen';
 import {SwipeArea} from 'components/SwipeArea';
@@ -13,6 +13,7 @@ import {GestureHint} from './gesture-hint';
 import {GoalTimes} from './goal-times';
 import {SetupControls} from './setup-controls';
 import {MatchSheet} from './sheets';
+import {styles} from './styles';
 import {TeamControls} from './team-controls';
 import {TeamPanel} from './team-panel';
 import {TopBar} from './top-bar';
@@ -92,5 +93,3 @@ export function MatchScene(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({row: {flexDirection: 'row'}});

@@ -1,5 +1,5 @@
 import {useCallback, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ClockReadout} from 'components/ClockReadout';
 import {DeleteEventDialog} from 'components/DeleteEventDialog';
@@ -11,9 +11,9 @@ import {selectDisplayedSides} from 'data/redux/selectors';
 import {useEventActions} from 'hooks/useEventActions';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'scenes/routes';
-import {spacing} from 'theme/metrics';
 
 import {LogColumn} from './log-column';
+import {styles} from './styles';
 
 export function PunishmentLogScene({
   navigation,
@@ -49,7 +49,3 @@ export function PunishmentLogScene({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: {flex: 1, flexDirection: 'row', gap: spacing.sm},
-});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ActionButton} from 'components/ActionButton';
 import {Banner} from 'components/Banner';
@@ -7,7 +7,6 @@ import {MaxFontScaleContext} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {PUNISHMENT_TYPES} from 'rules/types';
 import type {SceneProps} from 'scenes/routes';
-import {colors} from 'theme/colors';
 import {MAX_FIXED_LAYOUT_FONT_SCALE} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
 
@@ -16,6 +15,7 @@ import {Keypad} from './keypad';
 import {OffenderChips} from './offender-chips';
 import {PlayerWheel} from './player-wheel';
 import {PunishmentButton} from './punishment-button';
+import {styles} from './styles';
 import {useRegistrationViewModel} from './useRegistrationViewModel';
 
 export function PunishmentRegistrationScene({
@@ -93,10 +93,3 @@ export function PunishmentRegistrationScene({
     </MaxFontScaleContext>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: {flex: 1, alignItems: 'center', backgroundColor: colors.background},
-  content: {flex: 1},
-  playerInput: {flex: 1, flexDirection: 'row'},
-  buttons: {flexDirection: 'row'},
-});

@@ -1,5 +1,5 @@
 import {useCallback, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ChipGroup} from 'components/ChipGroup';
 import {
@@ -23,6 +23,7 @@ import {useTranslation} from 'i18n';
 import {formatClock} from 'rules/time';
 import type {SceneProps} from 'scenes/routes';
 
+import {styles} from './styles';
 import {useSettingsViewModel} from './useSettingsViewModel';
 
 export function SettingsScene({
@@ -130,5 +131,3 @@ export function SettingsScene({
     </>
   );
 }
-
-const styles = StyleSheet.create({page: {flex: 1}});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ActionButton} from 'components/ActionButton';
 import {Banner} from 'components/Banner';
@@ -23,9 +23,10 @@ import {useTranslation} from 'i18n';
 import {getTeamName} from 'i18n/matchText';
 import {SIDES, type Match, type Shootout} from 'rules/types';
 import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
+import {sizes} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
 
+import {styles} from './styles';
 import {TeamBanner} from './team-banner';
 import {ThrowBoard} from './throw-board';
 import {useShootoutViewModel} from './useShootoutViewModel';
@@ -172,16 +173,3 @@ export function ShootoutScene(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  question: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.lg,
-  },
-  teamChoice: {flexGrow: 2},
-  row: {flexDirection: 'row', gap: spacing.sm},
-  tools: {minHeight: 56, gap: 6},
-  mainButton: {flex: 1},
-});

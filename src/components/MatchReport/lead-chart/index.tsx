@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Line, Path} from 'react-native-svg';
 
 import {TeamSwatch} from 'components/TeamSwatch';
@@ -12,7 +12,8 @@ import {mapSides} from 'rules/sides';
 import {getLeadSeries} from 'rules/summary';
 import {SIDES, type Match, type Side} from 'rules/types';
 import {colors, teamColors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 const BAR_COUNT = 60;
 /** In the units of the view box, which is stretched to the panel's width. */
@@ -111,23 +112,3 @@ export function LeadChart({match}: {match: Match}): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  axis: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingTop: spacing.xs,
-  },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  legendEntry: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-  },
-});

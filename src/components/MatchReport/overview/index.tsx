@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Banner} from 'components/Banner';
 import {Panel} from 'components/Panel';
@@ -13,9 +13,9 @@ import {mapSides} from 'rules/sides';
 import type {MatchSummary} from 'rules/summary';
 import {PUNISHMENT_TYPES, type BySide, type Match} from 'rules/types';
 import {colors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
 
 import {LeadChart} from '../lead-chart';
+import {styles} from './styles';
 
 interface RowProps {
   label: string;
@@ -136,17 +136,3 @@ export function Overview({match, summary}: Props): ReactElement {
     </ScrollArea>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  value: {minWidth: 34},
-  awayValue: {textAlign: 'right'},
-  label: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-  },
-  divider: {height: 1, backgroundColor: colors.border},
-});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Panel} from 'components/Panel';
 import {PunishmentIcon} from 'components/PunishmentIcon';
@@ -18,7 +18,8 @@ import {
 import {filterBySide} from 'rules/sides';
 import {PUNISHMENT_TYPES, SIDES, type Match, type Side} from 'rules/types';
 import {colors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 /** One row per punished number and one column per punishment type, as on the score sheet. */
 export function PlayerSheet({match}: {match: Match}): ReactElement {
@@ -109,16 +110,3 @@ export function PlayerSheet({match}: {match: Match}): ReactElement {
 
   return <ScrollArea>{SIDES.map(renderTeam)}</ScrollArea>;
 }
-
-const styles = StyleSheet.create({
-  teamHeading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  row: {flexDirection: 'row', alignItems: 'center'},
-  dividedRow: {
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  numberCell: {width: '20%'},
-  cell: {flex: 1, alignItems: 'center'},
-  time: {maxWidth: '100%', alignItems: 'center'},
-});

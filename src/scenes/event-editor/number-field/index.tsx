@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {TextInput} from 'react-native';
 
 import {FieldError} from 'components/FieldError';
 import {Stepper} from 'components/Stepper';
 import {useTranslation} from 'i18n';
 import {formatTwoDigits} from 'rules/time';
-import {colors} from 'theme/colors';
-import {fonts} from 'theme/fonts';
-import {MAX_FIXED_LAYOUT_FONT_SCALE, sizes} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {MAX_FIXED_LAYOUT_FONT_SCALE} from 'theme/metrics';
 
 import {
   FIELD_RANGES,
@@ -16,6 +13,7 @@ import {
   type EventDraft,
   type NumberFieldName,
 } from '../eventDraft';
+import {styles} from './styles';
 
 interface Props {
   name: NumberFieldName;
@@ -62,18 +60,3 @@ export function NumberField({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    ...surfaces.card,
-    width: 68,
-    height: sizes.touchTarget,
-    padding: 0,
-    backgroundColor: colors.background,
-    color: colors.text,
-    fontFamily: fonts.black,
-    fontSize: 20,
-    textAlign: 'center',
-  },
-  invalidInput: {borderColor: colors.danger},
-});

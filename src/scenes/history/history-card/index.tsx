@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {DeletableRow} from 'components/DeletableRow';
 import {IconButton} from 'components/IconButton';
@@ -15,8 +15,9 @@ import {getShootoutScore} from 'rules/shootout';
 import {getHalfTimeScore} from 'rules/summary';
 import type {Match} from 'rules/types';
 import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 function getResultDetail(t: Translate, match: Match): string {
   if (match.shootout) {
@@ -95,17 +96,4 @@ export const HistoryCard = memo(function HistoryCard({
       </View>
     </DeletableRow>
   );
-});
-
-const styles = StyleSheet.create({
-  card: {...surfaces.panel, gap: spacing.sm, padding: spacing.md + 2},
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  name: {flex: 1},
-  awayName: {textAlign: 'right'},
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });

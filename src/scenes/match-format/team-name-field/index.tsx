@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {TextInput, View} from 'react-native';
 
 import {FieldError} from 'components/FieldError';
 import {TeamSwatch} from 'components/TeamSwatch';
@@ -7,9 +7,9 @@ import {useTranslation} from 'i18n';
 import {isTeamNameValid, MAX_TEAM_NAME_LENGTH} from 'rules/match';
 import type {Team} from 'rules/types';
 import {colors} from 'theme/colors';
-import {MAX_FONT_SCALE, sizes, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
-import {textVariants} from 'theme/typography';
+import {MAX_FONT_SCALE} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   team: Team;
@@ -31,7 +31,7 @@ export function TeamNameField({team, name, onChange}: Props): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.column}>
       <View style={[styles.field, isTooLong && styles.invalidField]}>
         <TeamSwatch colorId={team.colorId} />
         <TextInput
@@ -39,7 +39,7 @@ export function TeamNameField({team, name, onChange}: Props): ReactElement {
           aria-label={t('format.teamName', {team: defaultName})}
           value={name}
           onChangeText={handleChangeText}
-          placeholder={t('format.teamNamePlaceholder', {team: defaultName})}
+          placeholder={defaultName}
           placeholderTextColor={colors.textSecondary}
           autoCapitalize="words"
           autoCorrect={false}
@@ -53,25 +53,6 @@ export function TeamNameField({team, name, onChange}: Props): ReactElement {
           message={t('format.nameTooLong', {max: MAX_TEAM_NAME_LENGTH})}
         />
       )}
-    </>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {
-    ...surfaces.card,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingLeft: spacing.md,
-  },
-  invalidField: {borderColor: colors.danger},
-  input: {
-    ...textVariants.strong,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
-    color: colors.text,
-  },
-});

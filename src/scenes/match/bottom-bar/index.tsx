@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ActionButton} from 'components/ActionButton';
 import {
@@ -24,6 +24,7 @@ import {sizes} from 'theme/metrics';
 
 import type {MatchPartProps} from '../types';
 import {useUnlockProps} from '../useUnlockProps';
+import {styles} from './styles';
 
 function UndoButton(): ReactElement {
   const dispatch = useAppDispatch();
@@ -90,5 +91,3 @@ export const BottomBar = memo(function BottomBar({
     </View>
   );
 });
-
-const styles = StyleSheet.create({bar: {flexDirection: 'row'}});

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {DisplayNumber} from 'components/DisplayNumber';
 import {GestureSurface} from 'components/GestureSurface';
@@ -10,11 +10,12 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectIsTouchLocked} from 'data/redux/selectors';
 import {useClockText} from 'hooks/useClockText';
 import {useTranslation} from 'i18n';
-import {applyOpacity, clockColors, colors} from 'theme/colors';
-import {radii, spacing} from 'theme/metrics';
+import {applyOpacity, clockColors} from 'theme/colors';
+import {spacing} from 'theme/metrics';
 
 import {TimeWheel} from '../time-wheel';
 import type {MatchPartProps} from '../types';
+import {styles} from './styles';
 import {useClockPanelViewModel} from './useClockPanelViewModel';
 import {useClockStatus} from './useClockStatus';
 
@@ -123,22 +124,4 @@ export const ClockPanel = memo(function ClockPanel({
       )}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  glow: {borderRadius: radii.large},
-  panel: {
-    borderRadius: radii.large,
-    borderWidth: 1,
-    backgroundColor: colors.clockPanel,
-    overflow: 'hidden',
-  },
-  digits: {flex: 1, justifyContent: 'center'},
-  statusRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  wheel: {position: 'absolute'},
 });

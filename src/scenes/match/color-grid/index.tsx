@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {BanIcon, CheckIcon} from 'components/icons';
 import {Text} from 'components/Text';
@@ -11,13 +11,9 @@ import {getTeamName} from 'i18n/matchText';
 import {getOtherSide} from 'rules/sides';
 import {COLOR_IDS, type Side} from 'rules/types';
 import {colors, teamColors} from 'theme/colors';
-import {
-  MAX_FIXED_LAYOUT_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {MAX_FIXED_LAYOUT_FONT_SCALE, sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   side: Side;
@@ -70,29 +66,3 @@ export function ColorGrid({side, onChosen}: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.sm,
-    paddingBottom: spacing.sm,
-  },
-  option: {width: '20%', alignItems: 'center'},
-  ring: {
-    width: '100%',
-    aspectRatio: 1,
-    padding: 2,
-    borderRadius: radii.large,
-    borderWidth: 3,
-    borderColor: colors.transparent,
-  },
-  selectedRing: {borderColor: colors.text},
-  swatch: {
-    ...surfaces.team,
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.panel - 1,
-  },
-});

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {IconButton} from 'components/IconButton';
 import {HandIcon, XIcon} from 'components/icons';
@@ -10,7 +10,9 @@ import {useAppDispatch} from 'data/redux/hooks';
 import {settingsChanged} from 'data/redux/slices/settings';
 import {useTranslation} from 'i18n';
 import {colors} from 'theme/colors';
-import {radii, sizes, spacing} from 'theme/metrics';
+import {sizes} from 'theme/metrics';
+
+import {styles} from './styles';
 
 export function GestureHint({height}: {height: number}): ReactElement {
   const dispatch = useAppDispatch();
@@ -40,22 +42,3 @@ export function GestureHint({height}: {height: number}): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.button,
-    borderWidth: 1,
-    borderColor: colors.cautionRim,
-    backgroundColor: colors.cautionSurface,
-  },
-  link: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingLeft: spacing.md,
-  },
-});

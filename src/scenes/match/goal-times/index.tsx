@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
 import {Text} from 'components/Text';
@@ -10,7 +10,8 @@ import {getTeamName} from 'i18n/matchText';
 import {getDuplicateIntervalMs, getLastTwoGoals} from 'rules/goals';
 import type {Side} from 'rules/types';
 import {colors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   side: Side;
@@ -71,14 +72,4 @@ export const GoalTimes = memo(function GoalTimes({
       )}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  area: {flex: 1, alignItems: 'center', justifyContent: 'center'},
-  times: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: spacing.sm + 2,
-  },
 });

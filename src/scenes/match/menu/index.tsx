@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {sizes} from 'theme/metrics';
 
 import type {MatchCommands} from '../useMatchViewModel';
+import {styles} from './styles';
 import {useMenuSections, type MenuItem} from './useMenuSections';
 
 export function MatchMenu({commands}: {commands: MatchCommands}): ReactElement {
@@ -59,22 +59,3 @@ export function MatchMenu({commands}: {commands: MatchCommands}): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  menu: {gap: spacing.md},
-  section: {gap: 6},
-  sectionTitle: {paddingLeft: spacing.xs},
-  items: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  item: {
-    ...surfaces.card,
-    flexGrow: 1,
-    flexBasis: '40%',
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md - 2,
-    paddingVertical: spacing.xs,
-  },
-  itemLabel: {flex: 1},
-});

@@ -1,12 +1,12 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import type {Side} from 'rules/types';
 import {colors} from 'theme/colors';
-import {radii, spacing} from 'theme/metrics';
 
+import {styles} from './styles';
 import {useReductionCountdowns} from './useReductionCountdowns';
 
 const TAB_GAP = 3;
@@ -89,25 +89,4 @@ export const ReductionTabs = memo(function ReductionTabs({
       ))}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  stack: {position: 'absolute', pointerEvents: 'none'},
-  tab: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 3,
-    borderRadius: radii.panel - 1,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.darkTab,
-  },
-  overflowBadge: {
-    alignSelf: 'flex-end',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.tile,
-    backgroundColor: colors.darkTab,
-  },
 });

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ArrowLeftRightIcon, ChevronRightIcon} from 'components/icons';
 import {Text} from 'components/Text';
@@ -11,10 +11,10 @@ import {useTranslation} from 'i18n';
 import {getStartingTeamName} from 'i18n/matchText';
 import {getCurrentToss} from 'rules/periods';
 import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {sizes} from 'theme/metrics';
 
 import type {MatchPartProps} from '../types';
+import {styles} from './styles';
 
 export const SetupControls = memo(function SetupControls({
   layout,
@@ -55,15 +55,4 @@ export const SetupControls = memo(function SetupControls({
       </TileButton>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  tossButton: {
-    ...surfaces.card,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-  },
 });

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Card} from 'components/PunishmentIcon';
 import {Text} from 'components/Text';
@@ -23,6 +23,7 @@ import type {Side} from 'rules/types';
 import {colors} from 'theme/colors';
 
 import type {MatchCommands} from '../useMatchViewModel';
+import {styles} from './styles';
 
 interface Props {
   side: Side;
@@ -79,22 +80,4 @@ export const TeamControls = memo(function TeamControls({
       </TileButton>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  controls: {flex: 1, flexDirection: 'row', gap: 6},
-  timeoutSymbol: {
-    height: 24,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
-  },
-  dot: {
-    width: 8,
-    height: 8,
-    borderRadius: 4,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-  },
-  availableDot: {backgroundColor: colors.success, borderColor: colors.success},
 });

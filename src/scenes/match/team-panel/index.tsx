@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {FadeOut} from 'react-native-reanimated';
 
 import {Ball} from 'components/Ball';
@@ -11,12 +11,12 @@ import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import type {Side} from 'rules/types';
 import {teamColors} from 'theme/colors';
-import {MOTION_MS, radii, sizes, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {MOTION_MS, sizes, spacing} from 'theme/metrics';
 
 import {ReductionTabs} from '../reduction-tabs';
 import type {MatchPartProps} from '../types';
 import {Score} from './Score';
+import {styles} from './styles';
 import {useTeamPanelViewModel} from './useTeamPanelViewModel';
 
 const BALL_EXIT = FadeOut.duration(MOTION_MS);
@@ -94,17 +94,4 @@ export const TeamPanel = memo(function TeamPanel({
       )}
     </GestureSurface>
   );
-});
-
-const styles = StyleSheet.create({
-  panel: {...surfaces.team, borderRadius: radii.large},
-  centered: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-  },
-  name: {paddingTop: spacing.xs},
-  score: {justifyContent: 'center'},
-  colorHint: {marginTop: 'auto', marginBottom: spacing.md + 2, gap: 6},
 });

@@ -1,5 +1,5 @@
 import {useCallback, useMemo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import {NumberWheel} from 'components/NumberWheel';
@@ -11,9 +11,8 @@ import {useCurrentMomentFormatter} from 'hooks/useMomentFormatter';
 import {useRepeater} from 'hooks/useRepeater';
 import {useTranslation} from 'i18n';
 import {SECOND_MS} from 'rules/time';
-import {colors} from 'theme/colors';
-import {radii, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+
+import {styles} from './styles';
 
 const HOLD_STEP_SECONDS = 10;
 const REACH_SECONDS = 300;
@@ -99,14 +98,3 @@ export function TimeWheel({width, height}: Props): ReactElement {
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {...surfaces.card, overflow: 'hidden'},
-  selection: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: spacing.xs,
-    borderRadius: radii.tile,
-    backgroundColor: colors.border,
-  },
-});

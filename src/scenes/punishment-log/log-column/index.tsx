@@ -1,5 +1,5 @@
 import {memo, useMemo, type ReactElement} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 
 import {DeletableRow} from 'components/DeletableRow';
 import {EmptyState} from 'components/EmptyState';
@@ -17,8 +17,9 @@ import {BENCH_PLAYER_NUMBER, countByType} from 'rules/punishments';
 import {filterBySide} from 'rules/sides';
 import {PUNISHMENT_TYPES, type Punishment, type Side} from 'rules/types';
 import {teamColors} from 'theme/colors';
-import {MAX_FIXED_LAYOUT_FONT_SCALE, radii, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
+import {MAX_FIXED_LAYOUT_FONT_SCALE} from 'theme/metrics';
+
+import {styles} from './styles';
 
 interface Props {
   side: Side;
@@ -111,38 +112,4 @@ export const LogColumn = memo(function LogColumn({
       />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  column: {flex: 1, gap: spacing.sm},
-  header: {
-    ...surfaces.team,
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.button + 2,
-  },
-  totals: {flexDirection: 'row', justifyContent: 'space-evenly'},
-  total: {flexDirection: 'row', alignItems: 'center', gap: 3},
-  entries: {flexGrow: 1, gap: 6},
-  entry: {
-    ...surfaces.card,
-    minHeight: 62,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    paddingHorizontal: spacing.sm + 2,
-    paddingVertical: spacing.xs,
-  },
-  offender: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-  },
-  moment: {flexGrow: 1, alignItems: 'flex-end'},
 });

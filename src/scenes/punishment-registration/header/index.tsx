@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 
 import {BackButton} from 'components/BackButton';
 import {ClockReadout} from 'components/ClockReadout';
@@ -13,8 +13,10 @@ import {getTeamName} from 'i18n/matchText';
 import {getClockPhase} from 'rules/clock';
 import type {Team} from 'rules/types';
 import {clockColors, colors, teamColors} from 'theme/colors';
-import {radii, sizes, spacing} from 'theme/metrics';
+import {sizes} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 export const RegistrationHeader = memo(function RegistrationHeader({
   team,
@@ -72,22 +74,4 @@ export const RegistrationHeader = memo(function RegistrationHeader({
       </View>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  header: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    borderBottomLeftRadius: radii.large,
-    borderBottomRightRadius: radii.large,
-  },
-  row: {flexDirection: 'row', alignItems: 'center'},
-  titles: {flex: 1, paddingLeft: spacing.xs},
-  subtitle: {marginTop: -spacing.xs},
-  clock: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.button,
-    backgroundColor: colors.clockPanel,
-  },
 });

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {DeleteIcon} from 'components/icons';
 import {Text} from 'components/Text';
@@ -8,9 +8,9 @@ import {useTranslation} from 'i18n';
 import {BENCH_PLAYER_NUMBER} from 'rules/punishments';
 import {colors} from 'theme/colors';
 import {sizes} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
 
 import type {PlayerEntryCommands} from '../usePlayerEntry';
+import {styles} from './styles';
 
 const DIGIT_ROWS = [
   [1, 2, 3],
@@ -68,16 +68,4 @@ export const Keypad = memo(function Keypad({
       </View>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  keypad: {flex: 1, gap: 6},
-  row: {flex: 1, flexDirection: 'row', gap: 6},
-  key: {
-    ...surfaces.card,
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-  },
 });

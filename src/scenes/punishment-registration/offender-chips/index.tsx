@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 
 import {PunishmentIcon} from 'components/PunishmentIcon';
 import {Text} from 'components/Text';
@@ -7,15 +7,14 @@ import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
 import {getPlayerName} from 'i18n/matchText';
 import type {PunishedPlayer} from 'rules/punishments';
-import {colors} from 'theme/colors';
-import {spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 const ICON_COUNTS = [4, 3, 2, 1];
 /** Of a two-digit chip without icons, and of each icon, with their gaps. */
 const CHIP_WIDTH = 48;
-const ICON_WIDTH = 26;
+const ICON_WIDTH = 28;
 
 /** Chips drop their oldest icons before the row has to scroll, which would cost a touch. */
 function getIconCount(
@@ -68,7 +67,10 @@ export function OffenderChips({
           {height: touchTarget, minWidth: touchTarget},
           isSelected && styles.selectedChip,
         ]}>
-        <Text variant="numeral" size={18}>
+        <Text
+          variant="numeral"
+          size={18}
+          style={iconCount > 0 && styles.playerName}>
           {playerName}
         </Text>
         {punishments
@@ -110,20 +112,3 @@ export function OffenderChips({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  section: {gap: 6},
-  heading: {paddingLeft: spacing.xs},
-  chipArea: {justifyContent: 'center'},
-  chips: {gap: 6},
-  chip: {
-    ...surfaces.card,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.sm,
-    borderWidth: 2,
-  },
-  selectedChip: {borderColor: colors.text},
-});

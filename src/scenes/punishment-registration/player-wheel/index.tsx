@@ -1,5 +1,5 @@
 import {useCallback, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {NumberWheel} from 'components/NumberWheel';
 import {Text} from 'components/Text';
@@ -8,9 +8,9 @@ import {getPlayerName} from 'i18n/matchText';
 import {BENCH_PLAYER_NUMBER, MAX_PLAYER_NUMBER} from 'rules/punishments';
 import type {ColorId} from 'rules/types';
 import {teamColors} from 'theme/colors';
-import {radii, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 interface Props {
   player: number;
@@ -44,7 +44,7 @@ export function PlayerWheel({player, colorId, onChange}: Props): ReactElement {
         <View
           style={[
             styles.selection,
-            {height: itemHeight * 1.3, backgroundColor: fill},
+            {height: itemHeight * 1.2, backgroundColor: fill},
           ]}>
           <Text
             testID="selected-player"
@@ -52,7 +52,8 @@ export function PlayerWheel({player, colorId, onChange}: Props): ReactElement {
             size={itemHeight * (player === BENCH_PLAYER_NUMBER ? 0.48 : 0.92)}
             color={text}
             allowFontScaling={false}
-            isFitted>
+            isFitted
+            style={styles.selectedText}>
             {formatPlayer(player)}
           </Text>
         </View>
@@ -60,14 +61,3 @@ export function PlayerWheel({player, colorId, onChange}: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: {...surfaces.panel, width: '34%', overflow: 'hidden'},
-  selection: {
-    ...surfaces.team,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: spacing.sm - 1,
-    borderRadius: radii.button + 2,
-  },
-});

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {getTeamName} from 'i18n/matchText';
 import type {Team} from 'rules/types';
 import {teamColors} from 'theme/colors';
-import {radii, spacing} from 'theme/metrics';
-import {surfaces} from 'theme/surfaces';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 interface Props {
   team: Team;
@@ -39,15 +39,3 @@ export function TeamBanner({team, headline, testID}: Props): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    ...surfaces.team,
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.large,
-  },
-});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {CheckIcon, XIcon} from 'components/icons';
 import {Panel} from 'components/Panel';
@@ -24,8 +24,10 @@ import {
   type Side,
 } from 'rules/types';
 import {colors} from 'theme/colors';
-import {sizes, spacing} from 'theme/metrics';
+import {sizes} from 'theme/metrics';
 import {useScreenMetrics} from 'theme/useScreenMetrics';
+
+import {styles} from './styles';
 
 interface MarkProps {
   number: number;
@@ -131,32 +133,3 @@ export function ThrowBoard({match, shootout}: Props): ReactElement {
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  captions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  teamRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
-  mark: {
-    flex: 1,
-    maxWidth: 60,
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 30,
-    borderWidth: 2,
-    borderColor: colors.transparent,
-  },
-  openMark: {borderColor: colors.borderStrong},
-  nextMark: {borderColor: colors.text},
-  goalMark: {backgroundColor: colors.success},
-  missMark: {backgroundColor: colors.accent},
-});

@@ -1,0 +1,8 @@
+import {StyleSheet} from 'react-native';
+
+import {opacities} from 'theme/metrics';
+
+export const styles = StyleSheet.create({
+  pressed: {opacity: opacities.pressed},
+  disabled: {opacity: opacities.disabled},
+});

@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+
+import {sizes, spacing} from 'theme/metrics';
+import {surfaces} from 'theme/surfaces';
+
+export const styles = StyleSheet.create({
+  menu: {gap: spacing.md},
+  section: {gap: 6},
+  sectionTitle: {paddingLeft: spacing.xs},
+  items: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  item: {
+    ...surfaces.card,
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md - 2,
+    paddingVertical: spacing.xs,
+  },
+  itemLabel: {flex: 1},
+});

@@ -1,0 +1,16 @@
+import {StyleSheet} from 'react-native';
+
+import {spacing} from 'theme/metrics';
+
+export const styles = StyleSheet.create({
+  question: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+  },
+  teamChoice: {flexGrow: 2},
+  row: {flexDirection: 'row', gap: spacing.sm},
+  tools: {minHeight: 56, gap: 6},
+  mainButton: {flex: 1},
+});
