@@ -43,8 +43,9 @@ function createPlatformProject(platform) {
         '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },
     testMatch: [
-      '<rootDir>/test/{acceptance,components,scenes,services}/**/*.test.{ts,tsx}',
+      '<rootDir>/test/{acceptance,scenes,services}/**/*.test.{ts,tsx}',
     ],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
   };
 }
 

@@ -72,7 +72,7 @@ function sizeTexts(elements: readonly HTMLElement[]): void {
     const authoredSize = getAuthoredSize(element);
     const size = authoredSize * getFontScale(props);
     const minSize = props.adjustsFontSizeToFit
-      ? size * (props.minimumFontScale ?? 0)
+      ? authoredSize * (props.minimumFontScale ?? 0)
       : size;
     return {element, authoredSize, size, minSize};
   });

@@ -3,7 +3,7 @@ import {CURRENT_MATCH_KEY, encodeValue} from 'data/storage/storageFormat';
 import {createMatch, updateDerivedFields} from 'rules/match';
 import {DEFAULT_MATCH_FORMAT} from 'rules/matchFormat';
 import {getPeriodLengthMs, listPeriods} from 'rules/periods';
-import {getMomentAt} from 'rules/playingTime';
+import {getMomentAt, getPlayingTimeMs} from 'rules/playingTime';
 import {MINUTE_MS, SECOND_MS} from 'rules/time';
 import type {
   ColorId,
@@ -81,9 +81,9 @@ export function createSampleMatch({
   const periodEndClockMs = listPeriods(period - 1).map(item =>
     getPeriodLengthMs(matchFormat, item),
   );
-  const totalMs = periodEndClockMs.reduce(
-    (sum, lengthMs) => sum + lengthMs,
-    clockMs,
+  const totalMs = getPlayingTimeMs(
+    {matchFormat, periodEndClockMs},
+    {period, clockMs},
   );
   const goals = [...scorers].map((letter, index) => {
     const moment = getMomentAt(

@@ -6,3 +6,16 @@ jest.mock(
 );
 
 setUpTests();
+
+const LIBRARY_WARNINGS = [
+  // bottom-sheet: the test renderer has no native handles.
+  "Couldn't find the scrollable node handle id",
+  // react-native-modal still calls it.
+  'InteractionManager has been deprecated',
+];
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNINGS.some(text => String(message).startsWith(text))) {
+    printWarning(message, ...details);
+  }
+};

@@ -33,6 +33,11 @@ body,
   scrollbar-width: none;
 }
 
+/* Yoga does not shrink an icon to make room for its neighbour. */
+svg {
+  flex-shrink: 0;
+}
+
 input {
   user-select: text;
   outline: none;

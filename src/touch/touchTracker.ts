@@ -107,12 +107,14 @@ export function createTouchTracker(timeSource: TimeSource): TouchTracker {
   }
 
   return {
+    // The worklets Babel plugin copies the variables that a gesture callback
+    // captures, so each callback only forwards to a function with the live state.
     createGesture: listener =>
       Gesture.Pan()
         .runOnJS(true)
         .onTouchesDown(event => handleDown(event, listener))
-        .onTouchesMove(handleMove)
-        .onTouchesUp(handleUp)
+        .onTouchesMove(event => handleMove(event))
+        .onTouchesUp(event => handleUp(event))
         .onTouchesCancelled(() => finishTouch('rejected')),
     hasSecondPointer: () => hasSecondPointer,
     cancelTouch,

@@ -6,7 +6,11 @@ import {Sheen} from 'components/Sheen';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {buttonColors, colors, type ButtonVariant} from 'theme/colors';
-import {sizes} from 'theme/metrics';
+import {
+  MAX_FIXED_LAYOUT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  sizes,
+} from 'theme/metrics';
 
 import {styles} from './styles';
 
@@ -49,7 +53,13 @@ export function ActionButton({
           />
         </View>
       )}
-      <Text variant={isLarge ? 'title' : 'strong'} color={text} isFitted>
+      <Text
+        variant={isLarge ? 'title' : 'strong'}
+        color={text}
+        maxFontSizeMultiplier={
+          isLarge ? MAX_FIXED_LAYOUT_FONT_SCALE : MAX_FONT_SCALE
+        }
+        isFitted>
         {touchableProps.label}
       </Text>
     </Touchable>

@@ -87,9 +87,7 @@ export function ConfirmDialog({
             <Text color={colors.textSecondary}>{message}</Text>
             {children}
             {alternatives.length > 0 && (
-              <Text variant="label" style={styles.alternativesTitle}>
-                {t('dialog.alternatives')}
-              </Text>
+              <Text variant="strong">{t('dialog.alternatives')}</Text>
             )}
             {alternatives.map(({label, testID, onPress}) => (
               <ActionButton

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
     boxShadow: `0 0 24px ${applyOpacity(colors.accent, 0.25)}`,
   },
   content: {gap: spacing.sm},
-  alternativesTitle: {marginTop: spacing.xs},
+
   buttons: {flexDirection: 'row', gap: spacing.sm},
   button: {flex: 1},
 });

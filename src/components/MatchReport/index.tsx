@@ -33,7 +33,7 @@ export function MatchReport({match}: {match: Match}): ReactElement {
             scoreTestID={`summary-score-${side}`}
             width={(contentWidth - gap) / 2}
             nameSize={isCompact ? 12 : 14}
-            scoreSize={isCompact ? 38 : 66}
+            scoreSize={isCompact ? 38 : 62}
           />
         ))}
       </View>

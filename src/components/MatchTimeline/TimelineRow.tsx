@@ -65,8 +65,15 @@ export const TimelineRow = memo(function TimelineRow({
   const content = (
     <>
       <View>
-        <Text variant="strong">{formatter.formatTime(event)}</Text>
-        <Text variant="caption" size={12}>
+        <Text
+          variant="strong"
+          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
+          {formatter.formatTime(event)}
+        </Text>
+        <Text
+          variant="caption"
+          size={12}
+          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}>
           {formatter.formatPeriod(event.period)}
         </Text>
       </View>

@@ -3,10 +3,11 @@ import {useMemo, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 
 import {ActionButton} from 'components/ActionButton';
+import {CorrectionHint} from 'components/CorrectionHint';
 import {DeleteEventDialog} from 'components/DeleteEventDialog';
 import {EmptyState} from 'components/EmptyState';
 import {ListOrderedIcon, PlusIcon} from 'components/icons';
-import {Text} from 'components/Text';
+
 import {useEventActions} from 'hooks/useEventActions';
 import {useMomentFormatter} from 'hooks/useMomentFormatter';
 import {useTranslation} from 'i18n';
@@ -53,13 +54,10 @@ export function MatchTimeline({
         ListEmptyComponent={
           <EmptyState icon={ListOrderedIcon} title={t('event.emptyTimeline')} />
         }
-        contentContainerStyle={styles.list}
+        style={styles.list}
+        contentContainerStyle={styles.rows}
       />
-      {isEditable && entries.length > 0 && (
-        <Text variant="caption" isCentered isFitted>
-          {t('event.correctionHint')}
-        </Text>
-      )}
+      {isEditable && entries.length > 0 && <CorrectionHint />}
       {isEditable && (
         <ActionButton
           testID="add-event-button"

@@ -4,7 +4,8 @@ import {spacing} from 'theme/metrics';
 import {surfaces} from 'theme/surfaces';
 
 export const styles = StyleSheet.create({
-  list: {flexGrow: 1, gap: 6},
+  list: {flex: 1},
+  rows: {flexGrow: 1, gap: 6},
   row: {
     ...surfaces.card,
     minHeight: 56,

@@ -16,7 +16,7 @@ export function Panel({title, testID, children}: Props): ReactElement {
     <View testID={testID} style={styles.panel}>
       {title !== undefined && (
         <View style={styles.title}>
-          <Text role="heading" variant="strong">
+          <Text role="heading" variant="strong" isFitted>
             {title}
           </Text>
         </View>

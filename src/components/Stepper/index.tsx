@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {FieldError} from 'components/FieldError';
 import {IconButton} from 'components/IconButton';
 import {MinusIcon, PlusIcon} from 'components/icons';
 import {Text} from 'components/Text';
@@ -19,6 +20,7 @@ interface Props {
   range: NumberRange;
   step?: number;
   onChange(value: number): void;
+  error?: string;
   testID: string;
   /** Displays `value` between the buttons. */
   children: ReactNode;
@@ -31,6 +33,7 @@ export function Stepper({
   range: {min, max},
   step = 1,
   onChange,
+  error,
   testID,
   children,
 }: Props): ReactElement {
@@ -65,9 +68,11 @@ export function Stepper({
 
   return (
     <View style={styles.row}>
-      <Text variant="strong" style={styles.label}>
-        {label}
-      </Text>
+      <View
+        style={[styles.label, error !== undefined && styles.labelWithError]}>
+        <Text variant="strong">{label}</Text>
+        {error !== undefined && <FieldError message={error} />}
+      </View>
       <View style={styles.controls}>
         {renderButton('decrease')}
         <View style={styles.value}>{children}</View>

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   label: {flexGrow: 1, maxWidth: '100%'},
+  labelWithError: {flexBasis: 90},
   controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  value: {minWidth: 68, alignItems: 'center'},
+  value: {minWidth: 60, alignItems: 'center'},
 });

@@ -1,12 +1,12 @@
 import {createContext, useContext, type ReactElement} from 'react';
-import {Text as NativeText, type TextProps} from 'react-native';
+import {PixelRatio, Text as NativeText, type TextProps} from 'react-native';
 
 import {MAX_FONT_SCALE} from 'theme/metrics';
 import {textVariants, type TextVariant} from 'theme/typography';
 
 import {styles} from './styles';
 
-const MIN_FITTED_SCALE = 0.5;
+const MIN_FITTED_FONT_SIZE = 8;
 
 export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE);
 
@@ -28,18 +28,21 @@ export function Text({
   style,
   ...textProps
 }: Props): ReactElement {
+  const fontSize = size ?? textVariants[variant].fontSize;
   return (
     <NativeText
       maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
       adjustsFontSizeToFit={isFitted}
-      minimumFontScale={MIN_FITTED_SCALE}
+      minimumFontScale={
+        MIN_FITTED_FONT_SIZE / (fontSize * PixelRatio.getFontScale())
+      }
       numberOfLines={isFitted ? 1 : undefined}
       {...textProps}
       style={[
         styles.base,
         textVariants[variant],
         color !== undefined && {color},
-        size !== undefined && {fontSize: size},
+        {fontSize},
         isCentered && styles.centered,
         isFitted && styles.fitted,
         style,

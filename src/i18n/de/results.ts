@@ -15,7 +15,7 @@ export const resultsTexts: typeof englishTexts = {
     missed: 'Kein Tor',
     undoThrow: 'Wurf zurück',
     undoStart: 'Los zurück',
-    switchTeam: 'Team wechseln',
+    switchTeam: 'Wechseln',
   },
   summary: {
     title: 'Spielübersicht',

@@ -2,10 +2,11 @@ import {useCallback, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {ClockReadout} from 'components/ClockReadout';
+import {CorrectionHint} from 'components/CorrectionHint';
 import {DeleteEventDialog} from 'components/DeleteEventDialog';
 import {Screen} from 'components/Screen';
 import {SwipeArea} from 'components/SwipeArea';
-import {Text} from 'components/Text';
+
 import {useAppSelector, useMatchSelector} from 'data/redux/hooks';
 import {selectDisplayedSides} from 'data/redux/selectors';
 import {useEventActions} from 'hooks/useEventActions';
@@ -38,11 +39,7 @@ export function PunishmentLogScene({
               <LogColumn key={side} side={side} actions={actions} />
             ))}
           </View>
-          {hasEntries && (
-            <Text variant="caption" isCentered>
-              {t('event.correctionHint')}
-            </Text>
-          )}
+          {hasEntries && <CorrectionHint />}
         </Screen>
       </SwipeArea>
       <DeleteEventDialog {...deletion} />

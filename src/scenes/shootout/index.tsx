@@ -13,6 +13,7 @@ import {
 import {Card} from 'components/PunishmentIcon';
 import {Screen} from 'components/Screen';
 import {ScrollArea} from 'components/ScrollArea';
+import {TeamSwatch} from 'components/TeamSwatch';
 import {Text} from 'components/Text';
 import {TileButton} from 'components/TileButton';
 import {Touchable} from 'components/Touchable';
@@ -134,10 +135,13 @@ function ShootoutProgress({
               key={side}
               testID={`shootout-punish-button-${side}`}
               label={t('match.punishLabel', {team})}
-              caption={team}
+              caption={t('match.punish')}
               onPress={() => viewModel.openRegistration(side)}
               isSingleShot>
-              <Card color={colors.redCard} />
+              <View style={styles.punishSymbol}>
+                <TeamSwatch colorId={match.teams[side].colorId} />
+                <Card color={colors.redCard} />
+              </View>
             </TileButton>
           );
         })}

@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
   teamChoice: {flexGrow: 2},
   row: {flexDirection: 'row', gap: spacing.sm},
   tools: {minHeight: 56, gap: 6},
+  punishSymbol: {flexDirection: 'row', alignItems: 'center', gap: 2},
   mainButton: {flex: 1},
 });

@@ -6,7 +6,7 @@ import {useAppDispatch} from 'data/redux/hooks';
 import {matchActions} from 'data/redux/slices/match';
 import {recordThrow, withdrawLastThrow} from 'data/redux/thunks/shootout';
 import {useTranslation} from 'i18n';
-import {formatScore, getOffenderName, getTeamName} from 'i18n/matchText';
+import {formatScore, getTeamName} from 'i18n/matchText';
 import {
   getIneligiblePlayers,
   getNextThrowSide,
@@ -55,11 +55,12 @@ export function useShootoutViewModel(
         number: (countBySide(shootout.throws)[nextSide] % THROWS_PER_ROUND) + 1,
         total: THROWS_PER_ROUND,
       });
-  const ineligibleNames = SIDES.flatMap(side =>
-    getIneligiblePlayers(match, side).map(player =>
-      getOffenderName(t, match.teams, {side, player}),
-    ),
-  );
+  const ineligibleNames = SIDES.flatMap(side => {
+    const players = getIneligiblePlayers(match, side);
+    return players.length > 0
+      ? `${getTeamName(t, match.teams[side])} ${players.join(', ')}`
+      : [];
+  });
 
   const announcement = `${score}. ${headline}: ${getTeamName(t, featuredTeam)}`;
   useEffect(
@@ -73,7 +74,7 @@ export function useShootoutViewModel(
     isDecided: winner !== null,
     ineligibleText:
       ineligibleNames.length > 0
-        ? t('shootout.ineligible', {players: ineligibleNames.join(', ')})
+        ? t('shootout.ineligible', {players: ineligibleNames.join(' · ')})
         : null,
     undoLabel: t(
       shootout.throws.length > 0 ? 'shootout.undoThrow' : 'shootout.undoStart',

@@ -20,7 +20,7 @@ const BAR_COUNT = 60;
 const BAR_PITCH = 6;
 const BAR_WIDTH = 4;
 const WIDTH = BAR_COUNT * BAR_PITCH;
-const HEIGHT = 88;
+const HEIGHT = 72;
 /** Keeps a lead of one goal from filling the chart. */
 const MIN_SCALE_GOALS = 2;
 

@@ -47,8 +47,7 @@ function ComparisonRow({
           size={15}
           color={isEmphasized ? colors.text : colors.textSecondary}
           isCentered
-          isFitted
-          numberOfLines={2}>
+          isFitted>
           {label}
         </Text>
       </View>

@@ -49,7 +49,7 @@ export function PlayerSheet({match}: {match: Match}): ReactElement {
           <View key={type} style={styles.cell}>
             {filterByType(punishments, type).map(punishment => (
               <View key={punishment.id} style={styles.time}>
-                <Text size={14} isCentered>
+                <Text size={14} isFitted>
                   {formatMoment(punishment)}
                 </Text>
                 {punishment.hasWrittenReport && (

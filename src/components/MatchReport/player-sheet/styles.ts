@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   numberCell: {width: '20%'},
-  cell: {flex: 1, alignItems: 'center'},
+  cell: {flex: 1, paddingLeft: spacing.xs, alignItems: 'center'},
   time: {maxWidth: '100%', alignItems: 'center'},
 });

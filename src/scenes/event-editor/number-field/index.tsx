@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {TextInput} from 'react-native';
 
-import {FieldError} from 'components/FieldError';
 import {Stepper} from 'components/Stepper';
 import {useTranslation} from 'i18n';
 import {formatTwoDigits} from 'rules/time';
@@ -37,26 +36,24 @@ export function NumberField({
   const formatValue = name === 'playerText' ? String : formatTwoDigits;
 
   return (
-    <>
-      <Stepper
-        testID={testID}
-        label={label}
-        value={value ?? range.min}
-        range={range}
-        onChange={nextValue => onChange({[name]: formatValue(nextValue)})}>
-        <TextInput
-          testID={`${testID}-input`}
-          aria-label={label}
-          value={draft[name]}
-          onChangeText={text => onChange({[name]: text})}
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-          style={[styles.input, value === null && styles.invalidInput]}
-        />
-      </Stepper>
-      {value === null && <FieldError message={t('event.numberRange', range)} />}
-    </>
+    <Stepper
+      error={value === null ? t('event.numberRange', range) : undefined}
+      testID={testID}
+      label={label}
+      value={value ?? range.min}
+      range={range}
+      onChange={nextValue => onChange({[name]: formatValue(nextValue)})}>
+      <TextInput
+        testID={`${testID}-input`}
+        aria-label={label}
+        value={draft[name]}
+        onChangeText={text => onChange({[name]: text})}
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
+        style={[styles.input, value === null && styles.invalidInput]}
+      />
+    </Stepper>
   );
 }

@@ -8,7 +8,7 @@ import {surfaces} from 'theme/surfaces';
 export const styles = StyleSheet.create({
   input: {
     ...surfaces.card,
-    width: 68,
+    width: 60,
     height: sizes.touchTarget,
     padding: 0,
     backgroundColor: colors.background,

@@ -6,6 +6,7 @@ import {DeletableRow} from 'components/DeletableRow';
 import {IconButton} from 'components/IconButton';
 import {TrashIcon, TriangleAlertIcon} from 'components/icons';
 import {ScoreTile} from 'components/ScoreTile';
+import {countNameLines} from 'components/TeamName';
 import {Text} from 'components/Text';
 import type {HistoryEntry} from 'data/storage/matchHistory';
 import {useTranslation, type Translate} from 'i18n';
@@ -77,7 +78,11 @@ export const HistoryCard = memo(function HistoryCard({
       onDeleteRequest={() => onDeleteRequest(key)}
       style={styles.card}>
       <View style={styles.row}>
-        <Text variant="strong" isFitted numberOfLines={2} style={styles.name}>
+        <Text
+          variant="strong"
+          isFitted
+          numberOfLines={countNameLines(home)}
+          style={styles.name}>
           {getTeamName(t, home)}
         </Text>
         <ScoreTile team={home} score={home.goals} width={60} scoreSize={31} />
@@ -85,7 +90,7 @@ export const HistoryCard = memo(function HistoryCard({
         <Text
           variant="strong"
           isFitted
-          numberOfLines={2}
+          numberOfLines={countNameLines(away)}
           style={[styles.name, styles.awayName]}>
           {getTeamName(t, away)}
         </Text>

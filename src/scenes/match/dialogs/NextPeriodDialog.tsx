@@ -87,7 +87,7 @@ export function NextPeriodDialog({
       }}>
       {precedesOvertime && (
         <>
-          <Text variant="label">{t('match.overtimeTossTitle')}</Text>
+          <Text variant="strong">{t('match.overtimeTossTitle')}</Text>
           <ChipGroup<StartingTeam>
             label={t('match.overtimeTossTitle')}
             options={SIDES.map(side => ({

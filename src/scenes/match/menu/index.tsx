@@ -17,6 +17,7 @@ export function MatchMenu({commands}: {commands: MatchCommands}): ReactElement {
     id,
     icon: ItemIcon,
     label,
+    teamName,
     run,
     staysOpen,
   }: MenuItem): ReactElement {
@@ -24,7 +25,7 @@ export function MatchMenu({commands}: {commands: MatchCommands}): ReactElement {
       <Touchable
         key={id}
         testID={`menu-item-${id}`}
-        label={label}
+        label={teamName === undefined ? label : `${label}: ${teamName}`}
         onPress={() => {
           if (!staysOpen) {
             commands.closeSheet();
@@ -34,14 +35,16 @@ export function MatchMenu({commands}: {commands: MatchCommands}): ReactElement {
         isSingleShot
         style={styles.item}>
         <ItemIcon size={sizes.icon} color={colors.text} />
-        <Text
-          variant="strong"
-          size={14}
-          isFitted
-          numberOfLines={3}
-          style={styles.itemLabel}>
-          {label}
-        </Text>
+        <View style={styles.itemTexts}>
+          <Text variant="strong" size={14} isFitted>
+            {label}
+          </Text>
+          {teamName !== undefined && (
+            <Text variant="caption" size={12} isFitted>
+              {teamName}
+            </Text>
+          )}
+        </View>
       </Touchable>
     );
   }

@@ -11,7 +11,8 @@ export const styles = StyleSheet.create({
   item: {
     ...surfaces.card,
     flexGrow: 1,
-    flexBasis: '40%',
+    minWidth: '45%',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
@@ -19,5 +20,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.md - 2,
     paddingVertical: spacing.xs,
   },
-  itemLabel: {flex: 1},
+  itemTexts: {flexShrink: 1},
 });

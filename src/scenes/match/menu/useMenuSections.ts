@@ -31,6 +31,7 @@ export interface MenuItem {
   id: string;
   icon: Icon;
   label: string;
+  teamName?: string;
   run(): void;
   /** The item replaces the sheet's content instead of closing the sheet. */
   staysOpen?: boolean;
@@ -79,7 +80,8 @@ export function useMenuSections(commands: MatchCommands): MenuSection[] {
     ...sides.map(side => ({
       id: `color-${side}`,
       icon: PaletteIcon,
-      label: t('match.colorTitle', {team: getTeamName(t, match.teams[side])}),
+      label: t('menu.color'),
+      teamName: getTeamName(t, match.teams[side]),
       run: () => commands.openSheet(`${side}Color`),
       staysOpen: true,
     })),
@@ -107,7 +109,8 @@ export function useMenuSections(commands: MatchCommands): MenuSection[] {
     ...sides.map(side => ({
       id: `remove-goal-${side}`,
       icon: CircleMinusIcon,
-      label: t('menu.removeGoal', {team: getTeamName(t, match.teams[side])}),
+      label: t('menu.removeGoal'),
+      teamName: getTeamName(t, match.teams[side]),
       run: () => dispatch(removeLastGoal(side)),
       isHidden: isSetup,
     })),

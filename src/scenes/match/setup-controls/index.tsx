@@ -50,6 +50,7 @@ export const SetupControls = memo(function SetupControls({
       <TileButton
         testID="swap-sides-button"
         label={t('menu.swapSides')}
+        caption={t('match.swapSides')}
         onPress={() => dispatch(matchActions.sidesSwapped())}>
         <ArrowLeftRightIcon size={sizes.icon} color={colors.text} />
       </TileButton>

@@ -19,6 +19,8 @@ import {Score} from './Score';
 import {styles} from './styles';
 import {useTeamPanelViewModel} from './useTeamPanelViewModel';
 
+/** A lower panel uses smaller parts, so that two countdowns always fit. */
+const MIN_REGULAR_PANEL_HEIGHT = 320;
 const BALL_EXIT = FadeOut.duration(MOTION_MS);
 
 interface Props extends MatchPartProps {
@@ -34,7 +36,8 @@ export const TeamPanel = memo(function TeamPanel({
   const {team, isSetup, hasBall, label, handlers, actions} =
     useTeamPanelViewModel(side, commands);
   const {fill, text} = teamColors[team.colorId];
-  const {isCompact, panelWidth, panelHeight} = layout;
+  const {panelWidth, panelHeight} = layout;
+  const isCompact = panelHeight < MIN_REGULAR_PANEL_HEIGHT;
 
   const nameHeight = isCompact ? 30 : 44;
   const ballSize = Math.round(panelHeight * 0.11);

@@ -55,7 +55,7 @@ export const LogColumn = memo(function LogColumn({
           <PunishmentIcon type={type} hasWrittenReport={hasWrittenReport} />
           <Text
             variant="numeral"
-            size={player === BENCH_PLAYER_NUMBER ? 16 : 22}
+            size={player === BENCH_PLAYER_NUMBER ? 15 : 22}
             isFitted>
             {getPlayerName(t, player)}
           </Text>

@@ -25,14 +25,15 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    paddingHorizontal: spacing.sm + 2,
+    columnGap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   offender: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
+    gap: spacing.sm,
   },
   moment: {flexGrow: 1, alignItems: 'flex-end'},
 });
