@@ -3,8 +3,8 @@ import {createRoot} from 'react-dom/client';
 import App from '../App';
 import {createBrowserServices} from './browserServices';
 import {DesktopPage} from './DesktopPage';
+import {emulateNativePress} from './emulateNativePress';
 import {emulateNativeText} from './emulateNativeText';
-import {suppressLongPressClick} from './suppressLongPressClick';
 
 const DESKTOP_QUERY = '(min-width: 760px) and (pointer: fine)';
 
@@ -13,7 +13,7 @@ const root = createRoot(document.getElementById('root') as HTMLElement);
 if (window.matchMedia(DESKTOP_QUERY).matches) {
   root.render(<DesktopPage />);
 } else {
-  suppressLongPressClick();
+  emulateNativePress();
   emulateNativeText();
   root.render(<App services={createBrowserServices()} />);
 }

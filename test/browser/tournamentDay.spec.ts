@@ -13,7 +13,8 @@ async function playPeriod(driver, lengthMs: number, scorers: string) {
     );
   }
   await skipTime(driver, lengthMs);
-  await driver.tapTargets('clock-toggle-button', 'notice', 'next-step-button');
+  await expectText(driver, 'notice', 'Time is up');
+  await driver.tapTargets('clock-toggle-button', 'next-step-button');
 }
 
 async function expectSummary(driver, historyIndex: number, expectedTexts) {
