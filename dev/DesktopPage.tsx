@@ -39,7 +39,7 @@ export function DesktopPage(): ReactElement {
 
   function changeSwitch(name: SwitchName, isOn: boolean): void {
     setSwitch(name, isOn);
-    if (name === 'largeText') {
+    if (name === 'largeText' || name === 'plainText') {
       restartApp();
     }
   }

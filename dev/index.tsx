@@ -5,6 +5,7 @@ import {createBrowserServices} from './browserServices';
 import {DesktopPage} from './DesktopPage';
 import {emulateNativePress} from './emulateNativePress';
 import {emulateNativeText} from './emulateNativeText';
+import {isSwitchOn} from './switches';
 
 const DESKTOP_QUERY = '(min-width: 760px) and (pointer: fine)';
 
@@ -14,6 +15,8 @@ if (window.matchMedia(DESKTOP_QUERY).matches) {
   root.render(<DesktopPage />);
 } else {
   emulateNativePress();
-  emulateNativeText();
+  if (!isSwitchOn('plainText')) {
+    emulateNativeText();
+  }
   root.render(<App services={createBrowserServices()} />);
 }

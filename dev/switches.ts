@@ -4,6 +4,7 @@ export const SWITCH_LABELS = {
   rejectReads: 'Reject reads',
   stallReads: 'Never finish reads',
   largeText: 'Large text (200 %)',
+  plainText: 'No text scaling or fitting',
 };
 
 export type SwitchName = keyof typeof SWITCH_LABELS;

@@ -7,7 +7,7 @@ import {DEFAULT_SETTINGS} from 'data/storage/settingsSchema';
 import {encodeValue, SETTINGS_KEY} from 'data/storage/storageFormat';
 
 import {getLaunchOptions} from '../../dev/automation/chromium';
-import {seedStorage} from '../../dev/automation/seedStorage';
+import {openWithStorage} from '../../dev/automation/openWithStorage';
 import {TouchDriver} from '../../dev/automation/TouchDriver';
 import {toStorageItems} from '../../dev/sampleMatches';
 import {exitWithError, PROJECT_DIRECTORY} from '../../dev/server/previewServer';
@@ -55,8 +55,9 @@ async function captureScenario(
     await page.addInitScript(
       `Date.now = () => ${NOW_MS} + Math.floor(performance.now())`,
     );
-    await seedStorage(
+    await openWithStorage(
       page,
+      url,
       {
         ...toStorageItems(matches),
         [SETTINGS_KEY]: encodeValue({
@@ -68,7 +69,7 @@ async function captureScenario(
       },
       hasLargeText ? [...switchNames, 'largeText'] : switchNames,
     );
-    await page.goto(url);
+
     await page.waitForTimeout(SETTLE_MS);
     await driver.tapTargets(...taps);
     if (scenario.hasKeyboard) {

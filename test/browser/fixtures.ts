@@ -1,6 +1,6 @@
 import {test as baseTest, expect} from '@playwright/test';
 
-import {seedStorage} from '../../dev/automation/seedStorage';
+import {openWithStorage} from '../../dev/automation/openWithStorage';
 import {TouchDriver} from '../../dev/automation/TouchDriver';
 import {toStorageItems} from '../../dev/sampleMatches';
 
@@ -26,8 +26,8 @@ export const test = baseTest.extend({
 });
 
 export async function openApp({page}: TouchDriver, match?) {
-  await seedStorage(page, toStorageItems(match ? [match] : []));
-  await page.goto('/');
+  await openWithStorage(page, '/', toStorageItems(match ? [match] : []));
+
   await page.getByTestId('clock-panel').waitFor();
 }
 

@@ -3,21 +3,13 @@ import {
   applyAutomaticStop,
   goToNextPeriod,
   reverseAutomaticStop,
-  startMatchClock,
-  stopMatchClock,
   toggleMatchClock,
 } from 'data/redux/thunks/clock';
 import {recordPunishment} from 'data/redux/thunks/records';
-import {getClockMs} from 'rules/clock';
 
-import {
-  advanceTime,
-  installFakeTimers,
-  launchApp,
-  restartApp,
-  shiftDeviceTime,
-} from '../../builders/app';
+import {advanceTime, installFakeTimers, launchApp} from '../../builders/app';
 import {buildMatch, buildRunningMatch, parseClock} from '../../builders/match';
+import {measureClockErrorMs} from '../../measurements/clockError';
 
 installFakeTimers();
 
@@ -51,22 +43,7 @@ test('passes the toss to the overtime', async () => {
 });
 
 test('has no error after 60 min with 200 stops and 20 restarts', async () => {
-  let app = await launchApp();
-
-  for (let stopCount = 1; stopCount <= 200; stopCount += 1) {
-    app.dispatch(startMatchClock());
-    await advanceTime();
-    const runMs = stopCount % 2 === 0 ? 18_337 : 17_663;
-    if (stopCount % 10 === 0) {
-      app = await restartApp(app, {closedMs: runMs});
-    } else {
-      shiftDeviceTime(runMs);
-    }
-    app.dispatch(stopMatchClock());
-    await advanceTime(1234);
-  }
-
-  expect(getClockMs(app.getMatch(), Date.now())).toBe(3_600_000);
+  expect(await measureClockErrorMs()).toBe(0);
 });
 
 describe('the automatic stop', () => {
