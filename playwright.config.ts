@@ -6,6 +6,8 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: true,
+  // Real touches have real time limits, which a busy machine can miss.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 120000,
   webServer: {

@@ -49,10 +49,7 @@ export function DesktopPage(): ReactElement {
       <iframe key={frameKey} title="Handball Referee Watch" src="/" />
       <aside>
         <h1>Handball Referee Watch</h1>
-        <p>
-          Click to tap, drag to swipe, and keep the button down to hold. The
-          mouse wheel turns the wheels.
-        </p>
+        <p>Click to tap, drag to swipe, and keep the button down to hold.</p>
         {(Object.keys(SWITCH_LABELS) as SwitchName[]).map(name => (
           <label key={name}>
             <input

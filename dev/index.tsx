@@ -5,6 +5,7 @@ import {createBrowserServices} from './browserServices';
 import {DesktopPage} from './DesktopPage';
 import {emulateNativePress} from './emulateNativePress';
 import {emulateNativeText} from './emulateNativeText';
+import {emulateWheelDrag} from './emulateWheelDrag';
 import {isSwitchOn} from './switches';
 
 const DESKTOP_QUERY = '(min-width: 760px) and (pointer: fine)';
@@ -15,6 +16,7 @@ if (window.matchMedia(DESKTOP_QUERY).matches) {
   root.render(<DesktopPage />);
 } else {
   emulateNativePress();
+  emulateWheelDrag();
   if (!isSwitchOn('plainText')) {
     emulateNativeText();
   }

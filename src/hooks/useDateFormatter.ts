@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 
 import {useRuntime} from 'data/RuntimeContext';
@@ -11,21 +12,31 @@ export interface DateFormatter {
 
 const DAY_OPTIONS = {weekday: 'long', day: 'numeric', month: 'long'} as const;
 
+/** Creating a format takes far longer than using it. */
+const getDateFormats = lruMemoize(
+  (locale: string, uses24HourClock: boolean) => ({
+    dayFormat: new Intl.DateTimeFormat(locale, DAY_OPTIONS),
+    dayAndYearFormat: new Intl.DateTimeFormat(locale, {
+      ...DAY_OPTIONS,
+      year: 'numeric',
+    }),
+    timeFormat: new Intl.DateTimeFormat(locale, {
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle: uses24HourClock ? 'h23' : 'h12',
+    }),
+  }),
+);
+
 export function useDateFormatter(): DateFormatter {
   const {t, locale} = useTranslation();
   const {timeSource, localeReader} = useRuntime().services;
 
   return useMemo(() => {
-    const dayFormat = new Intl.DateTimeFormat(locale, DAY_OPTIONS);
-    const dayAndYearFormat = new Intl.DateTimeFormat(locale, {
-      ...DAY_OPTIONS,
-      year: 'numeric',
-    });
-    const timeFormat = new Intl.DateTimeFormat(locale, {
-      hour: 'numeric',
-      minute: '2-digit',
-      hourCycle: localeReader.uses24HourClock() ? 'h23' : 'h12',
-    });
+    const {dayFormat, dayAndYearFormat, timeFormat} = getDateFormats(
+      locale,
+      localeReader.uses24HourClock(),
+    );
     return {
       formatDay(timestamp) {
         const date = new Date(timestamp);

@@ -13,7 +13,10 @@ import type {
 
 import type {Translate} from './translator';
 
-export function getTeamName(t: Translate, team: Team): string {
+export function getTeamName(
+  t: Translate,
+  team: Pick<Team, 'side' | 'name'>,
+): string {
   return team.name || t(`team.${team.side}`);
 }
 

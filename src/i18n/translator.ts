@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {I18n} from 'i18n-js';
 
 import {
@@ -52,8 +53,13 @@ export function createTranslator(
     setting === 'device'
       ? (deviceLanguageTags.map(getLanguageOfTag).find(Boolean) ?? 'en')
       : setting;
+  // i18n-js resolves a key anew on each call, and most texts have no values.
+  const getFixedText = weakMapMemoize((key: TranslationKey) =>
+    i18n.t(key, {locale: language}),
+  );
   return {
-    t: (key, values) => i18n.t(key, {...values, locale: language}),
+    t: (key, values) =>
+      values ? i18n.t(key, {...values, locale: language}) : getFixedText(key),
     locale:
       deviceLanguageTags.find(tag => getLanguageOfTag(tag) === language) ??
       language,

@@ -1,9 +1,9 @@
-import type {TextStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {colors} from './colors';
 import {fonts} from './fonts';
 
-export const textVariants = {
+export const textVariants = StyleSheet.create({
   title: {fontFamily: fonts.black, fontSize: 23},
   heading: {fontFamily: fonts.extraBold, fontSize: 19},
   strong: {fontFamily: fonts.extraBold, fontSize: 16},
@@ -17,7 +17,7 @@ export const textVariants = {
     color: colors.textSecondary,
   },
   numeral: {fontFamily: fonts.black, fontSize: 22},
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textVariants;
 

@@ -35,3 +35,19 @@ test('the switch for rejected writes causes the save failure notice', async ({
     'Could not save — changes may be lost',
   );
 });
+
+test('a mouse drag turns the player wheel', async ({page}) => {
+  const app = await openSampleMatch(page);
+  await app.getByTestId('open-registration-button-home').click();
+  await app.getByTestId('wheel-item').first().waitFor();
+  const {x, y, width, height} = await app
+    .getByTestId('player-wheel')
+    .boundingBox();
+
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 - 120, {steps: 6});
+  await page.mouse.up();
+
+  await expect(app.getByTestId('selected-player')).toHaveText('3');
+});

@@ -134,6 +134,18 @@ describe('shoot-out', () => {
     expect(getText('shootout-status')).toBe('Winner · 3 : 0 Home');
   });
 
+  test('leads to a summary from which Back returns to the match', async () => {
+    await renderShootout('Ha Ha H');
+
+    await pressButtons(
+      'shootout-miss-button',
+      'shootout-finish-button',
+      'back-button',
+    );
+
+    expect(getText('next-step-button')).toBe('7-metre throws');
+  });
+
   test('undoes the last throw', async () => {
     await renderShootout('HA');
 

@@ -6,6 +6,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {ActionButton} from 'components/ActionButton';
 import {MaxFontScaleContext, Text} from 'components/Text';
+import {useRetainedValue} from 'hooks/useRetainedValue';
 import {useTranslation} from 'i18n';
 import {BACKDROP_OPACITY, colors} from 'theme/colors';
 import {MAX_FONT_SCALE, MOTION_MS} from 'theme/metrics';
@@ -31,7 +32,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function ConfirmDialog({
+function DialogModal({
   isVisible,
   title,
   message,
@@ -124,4 +125,10 @@ export function ConfirmDialog({
       </MaxFontScaleContext>
     </Modal>
   );
+}
+
+/** Renders nothing until it first opens, so that a screen does not pay for its dialogs. */
+export function ConfirmDialog(props: Props): ReactElement | null {
+  const hasOpened = useRetainedValue(props.isVisible || null);
+  return hasOpened && <DialogModal {...props} />;
 }

@@ -1,61 +1,31 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-
-import {
-  getActionProps,
-  type AccessibilityAction,
-} from 'touch/accessibilityActions';
 
 import {useSurfaceGesture, type GestureHandlers} from './useSurfaceGesture';
 
 interface Props {
-  testID: string;
-  label: string;
-  valueText?: string;
+  gestureID: string;
   handlers: GestureHandlers;
-  /** The screen reader's equivalents of `handlers`. */
-  actions: readonly AccessibilityAction[];
-  frameStyle?: StyleProp<ViewStyle>;
-  style: StyleProp<ViewStyle>;
-  /** Drawn over `children` and read separately by screen readers. */
-  overlay?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** A panel that takes taps, long presses and vertical swipes. */
+/**
+ * Takes taps, long presses and vertical swipes. Each render reconfigures the
+ * native gesture, so what changes during play belongs in a `SurfaceFace` inside it.
+ */
 export function GestureSurface({
-  testID,
-  label,
-  valueText,
+  gestureID,
   handlers,
-  actions,
-  frameStyle,
   style,
-  overlay,
   children,
 }: Props): ReactElement {
-  const {gesture, isEnabled, feedbackStyle} = useSurfaceGesture(
-    handlers,
-    testID,
-  );
-
+  const {gesture, feedbackStyle} = useSurfaceGesture(handlers, gestureID);
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[frameStyle, feedbackStyle]}>
-        <View
-          testID={testID}
-          accessible
-          role="button"
-          aria-label={label}
-          aria-valuetext={valueText}
-          {...getActionProps(isEnabled ? actions : [])}
-          style={style}>
-          {children}
-        </View>
-        {overlay}
-      </Animated.View>
+      <Animated.View style={[style, feedbackStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

@@ -25,18 +25,18 @@ export type GestureHandlers = Partial<Record<TouchResult, () => void>>;
 
 interface SurfaceGesture {
   gesture: PanGesture;
-  isEnabled: boolean;
+
   feedbackStyle: AnimatedStyle<ViewStyle>;
 }
 
 /** A touch without a handler causes a shake and an error haptic. */
 export function useSurfaceGesture(
   handlers: GestureHandlers,
-  testID: string,
+  gestureID: string,
 ): SurfaceGesture {
   const swipeArea = useContext(SwipeAreaContext);
   if (swipeArea === null) {
-    throw new Error(`GestureSurface "${testID}" must be inside a SwipeArea`);
+    throw new Error(`GestureSurface "${gestureID}" must be inside a SwipeArea`);
   }
   const dispatch = useAppDispatch();
   const doubleTapGuard = useContext(DoubleTapGuardContext);
@@ -76,7 +76,7 @@ export function useSurfaceGesture(
       .minDistance(TOUCH.minSwipeDistance)
       .simultaneousWithExternalGesture(swipeArea.gesture)
       .enabled(swipeArea.isEnabled)
-      .withTestId(testID);
+      .withTestId(gestureID);
   }, [
     tracker,
     handlers,
@@ -85,7 +85,7 @@ export function useSurfaceGesture(
     dispatch,
     opacity,
     offsetX,
-    testID,
+    gestureID,
   ]);
 
   const feedbackStyle = useAnimatedStyle(() => ({
@@ -93,5 +93,5 @@ export function useSurfaceGesture(
     transform: [{translateX: offsetX.get()}],
   }));
 
-  return {gesture, isEnabled: swipeArea.isEnabled, feedbackStyle};
+  return {gesture, feedbackStyle};
 }

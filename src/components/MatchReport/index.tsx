@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {ChipGroup} from 'components/ChipGroup';
@@ -14,12 +14,15 @@ import {PlayerSheet} from './player-sheet';
 import {styles} from './styles';
 
 const TABS = ['overview', 'players', 'timeline'] as const;
+type Tab = (typeof TABS)[number];
 
 /** The summary of the current or a past match. Home is on the left, as on the score sheet. */
 export function MatchReport({match}: {match: Match}): ReactElement {
   const {t} = useTranslation();
   const {isCompact, contentWidth, gap} = useScreenMetrics();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const [tab, setTab] = useState<Tab>('overview');
+  // The result and the tabs show at once, and the tab's content follows.
+  const shownTab = useDeferredValue<Tab | null>(tab, null);
   const summary = useMemo(() => getMatchSummary(match), [match]);
 
   return (
@@ -48,9 +51,13 @@ export function MatchReport({match}: {match: Match}): ReactElement {
         selectedValue={tab}
         onSelect={setTab}
       />
-      {tab === 'overview' && <Overview match={match} summary={summary} />}
-      {tab === 'players' && <PlayerSheet match={match} />}
-      {tab === 'timeline' && <MatchTimeline match={match} />}
+      <View style={[styles.content, {gap}]}>
+        {shownTab === 'overview' && (
+          <Overview match={match} summary={summary} />
+        )}
+        {shownTab === 'players' && <PlayerSheet match={match} />}
+        {shownTab === 'timeline' && <MatchTimeline match={match} />}
+      </View>
     </>
   );
 }

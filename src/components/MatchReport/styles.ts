@@ -1,3 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-export const styles = StyleSheet.create({scores: {flexDirection: 'row'}});
+export const styles = StyleSheet.create({
+  content: {flex: 1},
+  scores: {flexDirection: 'row'},
+});

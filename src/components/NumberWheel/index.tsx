@@ -1,41 +1,31 @@
-import WheelPicker, {
-  withVirtualized,
-  type PickerItem,
-  type RenderItemContainerProps,
-} from '@quidone/react-native-wheel-picker';
 import {
-  useCallback,
-  useMemo,
+  useDeferredValue,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {View} from 'react-native';
 
-import {Text} from 'components/Text';
 import {clampNumber} from 'rules/time';
-import {colors} from 'theme/colors';
 import {
   getActionProps,
   type AccessibilityAction,
 } from 'touch/accessibilityActions';
 
 import {styles} from './styles';
+import {WheelList, type WheelListOptions} from './WheelList';
 
-const VirtualizedWheelPicker = withVirtualized(WheelPicker);
-const VISIBLE_ITEM_COUNT = 5;
+/** A new key replaces the list, which ends its momentum. */
+interface ListMount {
+  key: number;
+  initialValue: number;
+}
 
-interface Props {
+interface Props extends WheelListOptions {
   label: string;
   value: number;
   /** Read by screen readers. */
   valueText: string;
-  maxValue?: number;
-  /** The number of values that the list holds on each side of its resting value. */
-  reach: number;
-  itemHeight: number;
-  itemFontSize: number;
-  formatItem(value: number): string;
   /** Called for each value that passes the centre, while the wheel still moves. */
   onChange(value: number): void;
   extraActions?: readonly AccessibilityAction[];
@@ -44,76 +34,46 @@ interface Props {
   children: ReactNode;
 }
 
-interface WheelPosition {
-  /** Changing it remounts the list. */
-  mountKey: number;
-  mountValue: number;
-  restingValue: number;
-  /** The value that the list last reported or was mounted with. */
-  listValue: number;
-}
-
 /**
- * A `value` that did not come from the list remounts it. Scrolling there
+ * A `value` that did not come from the list replaces the list. Scrolling there
  * instead would report every value on the way as the user's choice.
  */
 export function NumberWheel({
   label,
   value,
   valueText,
-  maxValue = Infinity,
-  reach,
-  itemHeight,
-  itemFontSize,
-  formatItem,
   onChange,
   extraActions = [],
   testID,
   children,
+  ...listOptions
 }: Props): ReactElement {
-  const [position, setPosition] = useState(() => createPosition(0, value));
-  if (value !== position.listValue) {
-    setPosition(createPosition(position.mountKey + 1, value));
+  const [mount, setMount] = useState<ListMount>({key: 0, initialValue: value});
+  const [listValue, setListValue] = useState(value);
+  // `children` shows the value at once, so no frame waits for a new list.
+  const shownMount = useDeferredValue<ListMount | null>(mount, null);
+
+  function replaceList(): void {
+    setMount({key: mount.key + 1, initialValue: value});
+    setListValue(value);
   }
 
-  const {mountValue} = position;
-  const items = useMemo(() => {
-    const firstValue = Math.max(0, mountValue - reach);
-    const length = Math.min(maxValue, mountValue + reach) - firstValue + 1;
-    return Array.from({length}, (_, index) => ({value: firstValue + index}));
-  }, [mountValue, reach, maxValue]);
-
-  const renderItem = useCallback(
-    ({item}: RenderItemContainerProps<PickerItem<number>>) => (
-      <View testID="wheel-item" style={[styles.item, {height: itemHeight}]}>
-        <Text
-          variant="strong"
-          size={itemFontSize}
-          color={colors.textSecondary}
-          allowFontScaling={false}>
-          {formatItem(item.value)}
-        </Text>
-      </View>
-    ),
-    [formatItem, itemFontSize, itemHeight],
-  );
-
-  function handleListValue(listValue: number): void {
-    setPosition(current => ({...current, listValue}));
-    onChange(listValue);
-  }
-
-  function handleRest(restingValue: number): void {
-    const isNearListEnd = Math.abs(restingValue - mountValue) > reach / 2;
-    setPosition(current =>
-      isNearListEnd
-        ? createPosition(current.mountKey + 1, restingValue)
-        : {...current, restingValue},
-    );
+  function handleMove(movedValue: number): void {
+    // A list that is about to be replaced may still be coasting.
+    if (shownMount === mount) {
+      setListValue(movedValue);
+      onChange(movedValue);
+    }
   }
 
   function stepBy(difference: number): void {
-    onChange(clampNumber(value + difference, 0, maxValue));
+    onChange(
+      clampNumber(value + difference, 0, listOptions.maxValue ?? Infinity),
+    );
+  }
+
+  if (value !== listValue) {
+    replaceList();
   }
 
   return (
@@ -129,24 +89,16 @@ export function NumberWheel({
         ...extraActions,
       ])}
       style={styles.frame}>
-      <VirtualizedWheelPicker
-        key={position.mountKey}
-        data={items}
-        value={position.restingValue}
-        width="100%"
-        itemHeight={itemHeight}
-        visibleItemCount={VISIBLE_ITEM_COUNT}
-        windowSize={3}
-        renderItemContainer={renderItem}
-        renderOverlay={null}
-        onValueChanging={({item}) => handleListValue(item.value)}
-        onValueChanged={({item}) => handleRest(item.value)}
-      />
+      {shownMount && (
+        <WheelList
+          key={shownMount.key}
+          initialValue={shownMount.initialValue}
+          onMove={handleMove}
+          onNearEnd={replaceList}
+          {...listOptions}
+        />
+      )}
       <View style={styles.selection}>{children}</View>
     </View>
   );
-}
-
-function createPosition(mountKey: number, value: number): WheelPosition {
-  return {mountKey, mountValue: value, restingValue: value, listValue: value};
 }

@@ -12,12 +12,12 @@ const MAX_SINGLE_LINE_LENGTH = 12;
 const TWO_LINE_SCALE = 0.75;
 
 /** A short name shrinks to fit; a long one also wraps. */
-export function countNameLines({name}: Team): number {
+export function countNameLines({name}: Pick<Team, 'name'>): number {
   return name.length > MAX_SINGLE_LINE_LENGTH ? 2 : 1;
 }
 
 interface Props {
-  team: Team;
+  team: Omit<Team, 'goals'>;
   size: number;
 }
 

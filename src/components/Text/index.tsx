@@ -42,7 +42,7 @@ export function Text({
         styles.base,
         textVariants[variant],
         color !== undefined && {color},
-        {fontSize},
+        size !== undefined && {fontSize},
         isCentered && styles.centered,
         isFitted && styles.fitted,
         style,

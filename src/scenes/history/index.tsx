@@ -9,6 +9,7 @@ import {HistoryIcon, TrashIcon, TriangleAlertIcon} from 'components/icons';
 import {LoadingIndicator} from 'components/LoadingIndicator';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
+import {FIRST_FRAME_ROW_COUNT} from 'configuration/lists';
 import type {HistoryEntry} from 'data/storage/matchHistory';
 import {useDateFormatter} from 'hooks/useDateFormatter';
 import {useTranslation} from 'i18n';
@@ -84,6 +85,7 @@ export function HistoryScene(): ReactElement {
         <FlatList
           testID="history-list"
           data={entries}
+          initialNumToRender={FIRST_FRAME_ROW_COUNT}
           keyExtractor={({key}) => key}
           renderItem={({item, index}) => renderEntry(item, entries[index - 1])}
           onEndReached={loadNextPage}

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
@@ -85,6 +85,6 @@ export function useShootoutViewModel(
       dispatch(matchActions.nextThrowSideOverridden(getOtherSide(nextSide))),
     openRegistration: side =>
       navigation.navigate('PunishmentRegistration', {side}),
-    openSummary: () => navigation.navigate('Summary'),
+    openSummary: () => navigation.dispatch(StackActions.replace('Summary')),
   };
 }

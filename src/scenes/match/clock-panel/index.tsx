@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {DisplayNumber} from 'components/DisplayNumber';
 import {GestureSurface} from 'components/GestureSurface';
+import {SurfaceFace} from 'components/GestureSurface/SurfaceFace';
 import {SegmentBar} from 'components/SegmentBar';
 import {Sheen} from 'components/Sheen';
 import {Text} from 'components/Text';
@@ -87,35 +88,38 @@ export const ClockPanel = memo(function ClockPanel({
   return (
     <View>
       <GestureSurface
-        testID="clock-panel"
-        label={t('clock.label')}
-        valueText={valueText}
+        gestureID="clock-panel"
         handlers={handlers}
-        actions={actions}
-        frameStyle={[
+        style={[
           styles.glow,
           {
             boxShadow: `0 0 16px ${applyOpacity(color, phase === 'idle' ? 0.1 : 0.25)}`,
           },
-        ]}
-        style={[
-          styles.panel,
-          {
-            height: clockHeight,
-            padding,
-            paddingTop,
-            borderColor: applyOpacity(color, 0.65),
-          },
         ]}>
-        <Sheen tint={color} />
-        <View style={[styles.digits, {width: digitsWidth}]}>
-          <ClockDigits
-            color={color}
-            maxSize={Math.round(digitsHeight * (isCompact ? 1.15 : 0.98))}
-            maxWidth={digitsWidth}
-          />
-        </View>
-        <ClockProgress />
+        <SurfaceFace
+          testID="clock-panel"
+          label={t('clock.label')}
+          valueText={valueText}
+          actions={actions}
+          style={[
+            styles.panel,
+            {
+              height: clockHeight,
+              padding,
+              paddingTop,
+              borderColor: applyOpacity(color, 0.65),
+            },
+          ]}>
+          <Sheen tint={color} />
+          <View style={[styles.digits, {width: digitsWidth}]}>
+            <ClockDigits
+              color={color}
+              maxSize={Math.round(digitsHeight * (isCompact ? 1.15 : 0.98))}
+              maxWidth={digitsWidth}
+            />
+          </View>
+          <ClockProgress />
+        </SurfaceFace>
       </GestureSurface>
       {hasWheel && (
         <View style={[styles.wheel, {top: paddingTop, right: padding}]}>

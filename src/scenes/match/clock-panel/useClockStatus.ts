@@ -1,3 +1,5 @@
+import {lruMemoize} from '@reduxjs/toolkit';
+
 import {SEGMENT_COUNT} from 'components/SegmentBar';
 import {useTimedValue} from 'data/RuntimeContext';
 import {useTranslation, type Translate} from 'i18n';
@@ -75,11 +77,16 @@ export function getClockStatus(
   };
 }
 
+/** Every field of one tick shares one computation. */
+const getCachedClockStatus = lruMemoize(getClockStatus);
+
 function useStatusField<Key extends keyof ClockStatus>(
   key: Key,
 ): ClockStatus[Key] {
   const {t} = useTranslation();
-  return useTimedValue((match, nowMs) => getClockStatus(t, match, nowMs)[key]);
+  return useTimedValue(
+    (match, nowMs) => getCachedClockStatus(t, match, nowMs)[key],
+  );
 }
 
 /** Renders its component only when a displayed part of the status changes. */

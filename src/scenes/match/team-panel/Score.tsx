@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {DisplayNumber} from 'components/DisplayNumber';
+import {useMatchSelector} from 'data/redux/hooks';
 import type {Side} from 'rules/types';
 import {MOTION_MS} from 'theme/metrics';
 
@@ -14,7 +15,7 @@ const PULSE_SCALE = 1.12;
 
 interface Props {
   side: Side;
-  goalCount: number;
+
   color: string;
   maxSize: number;
   maxWidth: number;
@@ -22,9 +23,9 @@ interface Props {
 
 export const Score = memo(function Score({
   side,
-  goalCount,
   ...numberProps
 }: Props): ReactElement {
+  const goalCount = useMatchSelector(match => match.teams[side].goals);
   const scale = useSharedValue(1);
   const pulsedGoalCount = useRef(goalCount);
 

@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated, {FadeOut} from 'react-native-reanimated';
+import {shallowEqual} from 'react-redux';
 
 import {Ball} from 'components/Ball';
 import {GestureSurface} from 'components/GestureSurface';
@@ -8,7 +9,10 @@ import {PaletteIcon} from 'components/icons';
 import {Sheen} from 'components/Sheen';
 import {TeamName} from 'components/TeamName';
 import {Text} from 'components/Text';
+import {useMatchSelector} from 'data/redux/hooks';
+import {useTimedValue} from 'data/RuntimeContext';
 import {useTranslation} from 'i18n';
+import {isBallShown} from 'rules/clock';
 import type {Side} from 'rules/types';
 import {teamColors} from 'theme/colors';
 import {MOTION_MS, sizes, spacing} from 'theme/metrics';
@@ -17,6 +21,7 @@ import {ReductionTabs} from '../reduction-tabs';
 import type {MatchPartProps} from '../types';
 import {Score} from './Score';
 import {styles} from './styles';
+import {TeamFace} from './TeamFace';
 import {useTeamPanelViewModel} from './useTeamPanelViewModel';
 
 /** A lower panel uses smaller parts, so that two countdowns always fit. */
@@ -33,8 +38,14 @@ export const TeamPanel = memo(function TeamPanel({
   commands,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {team, isSetup, hasBall, label, handlers, actions} =
-    useTeamPanelViewModel(side, commands);
+  const {isSetup, handlers, actions} = useTeamPanelViewModel(side, commands);
+  const team = useMatchSelector(
+    ({teams}) => ({side, name: teams[side].name, colorId: teams[side].colorId}),
+    shallowEqual,
+  );
+  const hasBall = useTimedValue((match, nowMs) =>
+    isBallShown(match, side, nowMs),
+  );
   const {fill, text} = teamColors[team.colorId];
   const {panelWidth, panelHeight} = layout;
   const isCompact = panelHeight < MIN_REGULAR_PANEL_HEIGHT;
@@ -48,53 +59,51 @@ export const TeamPanel = memo(function TeamPanel({
   const footerHeight = panelHeight - nameHeight - ballSize - scoreHeight;
 
   return (
-    <GestureSurface
-      testID={`team-panel-${side}`}
-      label={label}
-      valueText={t('match.goalCount', {goals: team.goals})}
-      handlers={handlers}
-      actions={actions}
-      style={[
-        styles.panel,
-        {width: panelWidth, height: panelHeight, backgroundColor: fill},
-      ]}
-      overlay={
-        <ReductionTabs
-          side={side}
-          isCompact={isCompact}
-          maxHeight={footerHeight}
-        />
-      }>
-      <Sheen />
-      <View style={[styles.centered, styles.name, {height: nameHeight}]}>
-        <TeamName team={team} size={isCompact ? 14 : 16} />
-      </View>
-      <View style={[styles.centered, {height: ballSize}]}>
-        {hasBall && (
-          <Animated.View testID={`ball-marker-${side}`} exiting={BALL_EXIT}>
-            <Ball size={ballSize} />
-          </Animated.View>
-        )}
-      </View>
-      <View style={[styles.score, {height: scoreHeight}]}>
-        <Score
-          side={side}
-          goalCount={team.goals}
-          color={text}
-          maxSize={scoreSize}
-          maxWidth={panelWidth - spacing.lg}
-        />
-      </View>
-      {isSetup && (
-        <View style={[styles.centered, styles.colorHint]}>
-          <View>
-            <PaletteIcon size={sizes.smallIcon} color={text} />
-          </View>
-          <Text size={14} color={text} isFitted>
-            {t('match.tapForColor')}
-          </Text>
+    <GestureSurface gestureID={`team-panel-${side}`} handlers={handlers}>
+      <TeamFace
+        side={side}
+        hasBall={hasBall}
+        actions={actions}
+        style={[
+          styles.panel,
+          {width: panelWidth, height: panelHeight, backgroundColor: fill},
+        ]}>
+        <Sheen />
+        <View style={[styles.centered, styles.name, {height: nameHeight}]}>
+          <TeamName team={team} size={isCompact ? 14 : 16} />
         </View>
-      )}
+        <View style={[styles.centered, {height: ballSize}]}>
+          {hasBall && (
+            <Animated.View testID={`ball-marker-${side}`} exiting={BALL_EXIT}>
+              <Ball size={ballSize} />
+            </Animated.View>
+          )}
+        </View>
+        <View style={[styles.score, {height: scoreHeight}]}>
+          <Score
+            side={side}
+
+            color={text}
+            maxSize={scoreSize}
+            maxWidth={panelWidth - spacing.lg}
+          />
+        </View>
+        {isSetup && (
+          <View style={[styles.centered, styles.colorHint]}>
+            <View>
+              <PaletteIcon size={sizes.smallIcon} color={text} />
+            </View>
+            <Text size={14} color={text} isFitted>
+              {t('match.tapForColor')}
+            </Text>
+          </View>
+        )}
+      </TeamFace>
+      <ReductionTabs
+        side={side}
+        isCompact={isCompact}
+        maxHeight={footerHeight}
+      />
     </GestureSurface>
   );
 });

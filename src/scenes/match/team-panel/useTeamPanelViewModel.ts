@@ -3,20 +3,14 @@ import {useMemo} from 'react';
 import type {GestureHandlers} from 'components/GestureSurface/useSurfaceGesture';
 import {useAppDispatch, useMatchSelector} from 'data/redux/hooks';
 import {recordGoal, removeLastGoal} from 'data/redux/thunks/records';
-import {useTimedValue} from 'data/RuntimeContext';
 import {useTranslation} from 'i18n';
-import {getTeamName} from 'i18n/matchText';
-import {isBallShown} from 'rules/clock';
-import type {Side, Team} from 'rules/types';
+import type {Side} from 'rules/types';
 import type {AccessibilityAction} from 'touch/accessibilityActions';
 
 import type {MatchCommands} from '../useMatchViewModel';
 
 interface TeamPanelViewModel {
-  team: Team;
   isSetup: boolean;
-  hasBall: boolean;
-  label: string;
   handlers: GestureHandlers;
   actions: AccessibilityAction[];
 }
@@ -27,11 +21,7 @@ export function useTeamPanelViewModel(
 ): TeamPanelViewModel {
   const dispatch = useAppDispatch();
   const {t} = useTranslation();
-  const team = useMatchSelector(match => match.teams[side]);
   const isSetup = useMatchSelector(match => match.status === 'setup');
-  const hasBall = useTimedValue((match, nowMs) =>
-    isBallShown(match, side, nowMs),
-  );
 
   const handlers = useMemo(
     () => ({
@@ -47,16 +37,8 @@ export function useTeamPanelViewModel(
     [side, isSetup, commands, dispatch],
   );
 
-  const labelParts = [getTeamName(t, team), t(`color.${team.colorId}`)];
-  if (hasBall) {
-    labelParts.push(t('match.throwOff'));
-  }
-
   return {
-    team,
     isSetup,
-    hasBall,
-    label: labelParts.join(', '),
     handlers,
     actions: [
       {

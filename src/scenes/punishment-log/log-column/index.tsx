@@ -7,6 +7,7 @@ import {ShieldCheckIcon} from 'components/icons';
 import {PunishmentIcon} from 'components/PunishmentIcon';
 import {TeamName} from 'components/TeamName';
 import {Text} from 'components/Text';
+import {FIRST_FRAME_ROW_COUNT} from 'configuration/lists';
 import {useMatchSelector} from 'data/redux/hooks';
 import type {EventActions} from 'hooks/useEventActions';
 import {useCurrentMomentFormatter} from 'hooks/useMomentFormatter';
@@ -103,6 +104,7 @@ export const LogColumn = memo(function LogColumn({
       </View>
       <FlatList
         data={punishments}
+        initialNumToRender={FIRST_FRAME_ROW_COUNT}
         keyExtractor={({id}) => id}
         renderItem={({item}) => renderEntry(item)}
         ListEmptyComponent={
