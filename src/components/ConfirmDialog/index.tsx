@@ -6,6 +6,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 
 import {ActionButton} from 'components/ActionButton';
 import {MaxFontScaleContext, Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
 import {useRetainedValue} from 'hooks/useRetainedValue';
 import {useTranslation} from 'i18n';
 import {BACKDROP_OPACITY, colors} from 'theme/colors';
@@ -68,7 +69,17 @@ function DialogModal({
       backdropOpacity={BACKDROP_OPACITY}
       deviceHeight={frame.height}
       statusBarTranslucent
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Touchable
+          accessible={false}
+          aria-hidden
+          focusable={false}
+          label={t('common.cancel')}
+          onPress={onClose}
+          isSingleShot
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onClose}
       style={[styles.modal, {paddingBottom}]}>
       <MaxFontScaleContext value={MAX_FONT_SCALE}>

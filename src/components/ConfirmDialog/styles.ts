@@ -5,6 +5,7 @@ import {radii, spacing} from 'theme/metrics';
 import {surfaces} from 'theme/surfaces';
 
 export const styles = StyleSheet.create({
+  backdrop: {flex: 1, backgroundColor: colors.background},
   modal: {margin: 0, alignItems: 'center', justifyContent: 'flex-end'},
   dialog: {
     ...surfaces.panel,
