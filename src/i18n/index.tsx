@@ -11,7 +11,7 @@ import {useRuntime} from 'data/RuntimeContext';
 
 import {createTranslator, type Translator} from './translator';
 
-export type {Translate, TranslationKey} from './translator';
+export type {Translate} from './translator';
 
 const TranslatorContext = createContext(createTranslator('en', []));
 

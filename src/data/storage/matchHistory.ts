@@ -55,6 +55,8 @@ export function createMatchHistory(
 
   return {
     saveMatch(match) {
+      // After an interrupted reset, an outdated current match would hide this copy.
+      writeQueue.sealPendingWrites();
       writeQueue.enqueueWrite(getFinishedMatchKey(match), encodeValue(match));
     },
     async listKeys(currentMatch) {

@@ -1,7 +1,10 @@
-export const RETRY_DELAY_MS = 2000;
+const RETRY_DELAY_MS = 2000;
 
 interface PendingWrite {
+  key: string;
   text: string;
+  /** A later write of the same key does not replace this one. */
+  isSealed: boolean;
 }
 
 export interface WriteQueueOptions {
@@ -10,11 +13,14 @@ export interface WriteQueueOptions {
 }
 
 export interface WriteQueue {
-  /** Replaces any pending text of `key` and moves `key` to the end. */
+  /** Replaces the unsealed pending text of `key` and moves `key` to the end. */
   enqueueWrite(key: string, text: string): void;
-  /** Drops the pending text of `key`. Resolves when no write of `key` is in flight. */
+  /** Guarantees that every text pending now is stored before any later one. */
+  sealPendingWrites(): void;
+  /** Drops every pending text of `key`. Resolves when no write of `key` is in flight. */
   cancelWrite(key: string): Promise<void>;
   getPendingKeys(): string[];
+  /** The latest, if there are several. */
   getPendingText(key: string): string | undefined;
 }
 
@@ -26,11 +32,11 @@ export function createWriteQueue({
   writeText,
   onWriteSettled,
 }: WriteQueueOptions): WriteQueue {
-  const pendingWrites = new Map<string, PendingWrite>();
+  let pendingWrites: PendingWrite[] = [];
   let inFlight: {key: string; result: Promise<boolean>} | null = null;
   let isDraining = false;
 
-  async function attemptWrite(key: string, text: string): Promise<boolean> {
+  async function attemptWrite({key, text}: PendingWrite): Promise<boolean> {
     try {
       await writeText(key, text);
       return true;
@@ -41,17 +47,13 @@ export function createWriteQueue({
 
   async function drainQueue(): Promise<void> {
     isDraining = true;
-    for (;;) {
-      const [head] = pendingWrites;
-      if (head === undefined) {
-        break;
-      }
-      const [key, write] = head;
-      inFlight = {key, result: attemptWrite(key, write.text)};
+    while (pendingWrites[0] !== undefined) {
+      const write = pendingWrites[0];
+      inFlight = {key: write.key, result: attemptWrite(write)};
       const isSuccess = await inFlight.result;
       inFlight = null;
-      if (isSuccess && pendingWrites.get(key) === write) {
-        pendingWrites.delete(key);
+      if (isSuccess) {
+        pendingWrites = pendingWrites.filter(other => other !== write);
       }
       onWriteSettled(isSuccess);
       if (!isSuccess) {
@@ -63,19 +65,25 @@ export function createWriteQueue({
 
   return {
     enqueueWrite(key, text) {
-      pendingWrites.delete(key);
-      pendingWrites.set(key, {text});
+      pendingWrites = [
+        ...pendingWrites.filter(write => write.key !== key || write.isSealed),
+        {key, text, isSealed: false},
+      ];
       if (!isDraining) {
         void drainQueue();
       }
     },
+    sealPendingWrites() {
+      pendingWrites.forEach(write => (write.isSealed = true));
+    },
     async cancelWrite(key) {
-      pendingWrites.delete(key);
+      pendingWrites = pendingWrites.filter(write => write.key !== key);
       if (inFlight?.key === key) {
         await inFlight.result;
       }
     },
-    getPendingKeys: () => Array.from(pendingWrites.keys()),
-    getPendingText: key => pendingWrites.get(key)?.text,
+    getPendingKeys: () => pendingWrites.map(({key}) => key),
+    getPendingText: key =>
+      pendingWrites.filter(write => write.key === key).at(-1)?.text,
   };
 }

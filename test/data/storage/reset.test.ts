@@ -123,6 +123,20 @@ test('writes the archive before the new match', async () => {
   ).toEqual(RESET_WRITE_KEYS);
 });
 
+test('keeps a goal that was unsaved at a reset which ends after its archive is written', async () => {
+  const app = await launchLiveApp();
+  app.storage.shouldReject = isWriteOperation;
+  app.dispatch(recordGoal('away'));
+  await advanceTime();
+  app.dispatch(resetMatch());
+  app.storage.shouldReject = () => app.storage.items.has(ARCHIVE_KEY);
+  await advanceTime(10_000);
+
+  expect(await findCopies(await restartApp(app))).toMatchObject([
+    {goals: [{side: 'home'}, {side: 'away'}]},
+  ]);
+});
+
 test('hides the archive of an undone reset without deleting it', async () => {
   const app = await launchLiveApp();
   app.dispatch(resetMatch());
