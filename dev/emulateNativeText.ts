@@ -60,7 +60,7 @@ function isOverflowing(element: HTMLElement): boolean {
   range.selectNodeContents(element);
   return (
     range.getBoundingClientRect().width >
-      element.getBoundingClientRect().width + 0.1 ||
+      element.getBoundingClientRect().width + 0.01 ||
     element.scrollHeight > element.clientHeight + 2
   );
 }

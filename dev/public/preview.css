@@ -43,6 +43,11 @@ input {
   outline: none;
 }
 
+/* A dialog moves the focus to its backdrop. */
+[aria-hidden='true'] {
+  outline: none;
+}
+
 /* As on a phone, a vertical list leaves horizontal swipes to the gesture handler. */
 [data-testid='punishment-log'] *,
 [data-testid='time-wheel'] * {

@@ -20,11 +20,7 @@ export interface RingerModeReader {
 
 /** `reminder` and `timedAlert` are long enough to be felt in a pocket. */
 export type HapticType =
-  | 'record'
-  | 'longPress'
-  | 'error'
-  | 'reminder'
-  | 'timedAlert';
+  'record' | 'longPress' | 'error' | 'reminder' | 'timedAlert';
 
 export interface HapticFeedback {
   triggerHaptic(hapticType: HapticType): void;

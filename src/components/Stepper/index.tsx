@@ -70,7 +70,9 @@ export function Stepper({
     <View style={styles.row}>
       <View
         style={[styles.label, error !== undefined && styles.labelWithError]}>
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong" isFitted>
+          {label}
+        </Text>
         {error !== undefined && <FieldError message={error} />}
       </View>
       <View style={styles.controls}>

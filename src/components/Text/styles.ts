@@ -3,7 +3,12 @@ import {StyleSheet} from 'react-native';
 import {colors} from 'theme/colors';
 
 export const styles = StyleSheet.create({
-  base: {minWidth: 0, color: colors.text, includeFontPadding: false},
+  base: {
+    flexShrink: 0,
+    minWidth: 0,
+    color: colors.text,
+    includeFontPadding: false,
+  },
   centered: {textAlign: 'center'},
   fitted: {flexShrink: 1, maxWidth: '100%'},
 });

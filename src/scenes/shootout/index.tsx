@@ -152,14 +152,19 @@ function ShootoutProgress({
   return (
     <ScrollArea footer={controls}>
       <ThrowBoard match={match} shootout={shootout} />
-      {viewModel.ineligibleText !== null && (
-        <Banner testID="shootout-ineligible" text={viewModel.ineligibleText} />
-      )}
-      <TeamBanner
-        testID="shootout-status"
-        team={viewModel.featuredTeam}
-        headline={viewModel.headline}
-      />
+      <View style={[styles.banners, isCompact && styles.nextThrowFirst]}>
+        {viewModel.ineligibleText !== null && (
+          <Banner
+            testID="shootout-ineligible"
+            text={viewModel.ineligibleText}
+          />
+        )}
+        <TeamBanner
+          testID="shootout-status"
+          team={viewModel.featuredTeam}
+          headline={viewModel.headline}
+        />
+      </View>
     </ScrollArea>
   );
 }

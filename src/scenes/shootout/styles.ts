@@ -10,6 +10,8 @@ export const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   teamChoice: {flexGrow: 2},
+  banners: {flexGrow: 1, gap: spacing.sm},
+  nextThrowFirst: {flexDirection: 'column-reverse'},
   row: {flexDirection: 'row', gap: spacing.sm},
   tools: {minHeight: 56, gap: 6},
   punishSymbol: {flexDirection: 'row', alignItems: 'center', gap: 2},

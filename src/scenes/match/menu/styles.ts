@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   item: {
     ...surfaces.card,
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48.9%',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -12,6 +12,9 @@ import {useScreenMetrics} from 'theme/useScreenMetrics';
 
 import {styles} from './styles';
 
+const MIN_ITEM_HEIGHT = 48;
+const ITEM_HEIGHT_RATIO = 0.078;
+
 interface Props {
   player: number;
   colorId: ColorId;
@@ -26,7 +29,9 @@ export function PlayerWheel({player, colorId, onChange}: Props): ReactElement {
     [t],
   );
   const {fill, text} = teamColors[colorId];
-  const itemHeight = contentHeight < 700 ? 48 : 60;
+  const itemHeight = Math.round(
+    Math.max(MIN_ITEM_HEIGHT, contentHeight * ITEM_HEIGHT_RATIO),
+  );
 
   return (
     <View style={styles.frame}>
