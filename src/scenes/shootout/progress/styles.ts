@@ -3,13 +3,6 @@ import {StyleSheet} from 'react-native';
 import {spacing} from 'theme/metrics';
 
 export const styles = StyleSheet.create({
-  question: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xs,
-    padding: spacing.lg,
-  },
-  teamChoice: {flexGrow: 2},
   banners: {flexGrow: 1, gap: spacing.sm},
   nextThrowFirst: {flexDirection: 'column-reverse'},
   row: {flexDirection: 'row', gap: spacing.sm},
