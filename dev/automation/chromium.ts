@@ -20,6 +20,11 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
-  return {executablePath: findChromium(), args: ['--disable-quic']};
+export function getLaunchOptions(
+  extraArguments: readonly string[] = [],
+): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-quic', ...extraArguments],
+  };
 }
