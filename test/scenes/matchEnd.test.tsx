@@ -65,7 +65,7 @@ describe('end of a period', () => {
     ['at the half-time of an overtime', {period: 3}, [false, false]],
     ['after a tied overtime', {period: 4}, [true, true]],
   ])(
-    'offers Finish and 7-metre throws as is right %s',
+    'offers only the applicable alternatives %s',
     async (_name, overrides, expected) => {
       await openEndDialog(overrides);
 

@@ -103,7 +103,7 @@ export function applyDraft(
     id: original.id,
     side,
     period,
-    // An unchanged time keeps its fraction of a second, and so its place in the order.
+    // An unchanged time keeps its fraction of a second, and so its position in the sort order.
     clockMs:
       clockMs === floorToSecond(original.clockMs) ? original.clockMs : clockMs,
     recordedAt: original.recordedAt,

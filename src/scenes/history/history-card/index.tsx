@@ -14,7 +14,7 @@ import {formatPlayingTime, formatScore, getTeamName} from 'i18n/matchText';
 import {getScore} from 'rules/goals';
 import {getShootoutScore} from 'rules/shootout';
 import {getHalfTimeScore} from 'rules/summary';
-import type {Match} from 'rules/types';
+import type {Match, Team} from 'rules/types';
 import {colors} from 'theme/colors';
 import {sizes} from 'theme/metrics';
 
@@ -33,6 +33,23 @@ function getResultDetail(t: Translate, match: Match): string {
   return halfTimeScore
     ? t('history.halfTime', {score: formatScore(halfTimeScore)})
     : '';
+}
+
+const TWO_LINE_NAME_SIZE = 12;
+
+function CardTeamName({team}: {team: Team}): ReactElement {
+  const {t} = useTranslation();
+  const lineCount = countNameLines(team);
+  return (
+    <Text
+      variant="strong"
+      size={lineCount > 1 ? TWO_LINE_NAME_SIZE : undefined}
+      isFitted
+      numberOfLines={lineCount}
+      style={[styles.name, team.side === 'away' && styles.awayName]}>
+      {getTeamName(t, team)}
+    </Text>
+  );
 }
 
 interface Props {
@@ -78,22 +95,10 @@ export const HistoryCard = memo(function HistoryCard({
       onDeleteRequest={() => onDeleteRequest(key)}
       style={styles.card}>
       <View style={styles.row}>
-        <Text
-          variant="strong"
-          isFitted
-          numberOfLines={countNameLines(home)}
-          style={styles.name}>
-          {getTeamName(t, home)}
-        </Text>
+        <CardTeamName team={home} />
         <ScoreTile team={home} score={home.goals} width={60} scoreSize={31} />
         <ScoreTile team={away} score={away.goals} width={60} scoreSize={31} />
-        <Text
-          variant="strong"
-          isFitted
-          numberOfLines={countNameLines(away)}
-          style={[styles.name, styles.awayName]}>
-          {getTeamName(t, away)}
-        </Text>
+        <CardTeamName team={away} />
       </View>
       <View style={styles.details}>
         <Text variant="caption">{`${timeText} · ${formatPlayingTime(match.matchFormat)}`}</Text>

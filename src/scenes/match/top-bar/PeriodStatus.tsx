@@ -81,7 +81,12 @@ export function PeriodStatus({
   }
   if (nextStep === null) {
     return (
-      <Text testID="period-name" variant="strong" isFitted>
+      <Text
+        testID="period-name"
+        variant="strong"
+        isFitted
+        numberOfLines={2}
+        style={styles.periodName}>
         {getPeriodName(t, format, period)}
       </Text>
     );

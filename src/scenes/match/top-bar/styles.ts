@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   status: {flex: 1, alignItems: 'flex-start', paddingLeft: spacing.sm},
+  periodName: {maxHeight: sizes.compactTouchTarget},
   link: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
